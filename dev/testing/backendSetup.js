@@ -1,0 +1,3 @@
+import { pool } from './database.js';
+
+afterAll(() => pool.end());

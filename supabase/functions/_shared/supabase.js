@@ -1,0 +1,27 @@
+import { createClient } from 'npm:@supabase/supabase-js@2.109.0';
+import { refusalFrom } from './rules/appError.js';
+import { WORKER_SECRET_HEADER } from './rules/transport.js';
+
+/** Acts past row-level security, so every use must be scoped to the caller. */
+export const service = createClient(Deno.env.get('SUPABASE_URL'), Deno.env.get('SUPABASE_SERVICE_ROLE_KEY'), {
+  auth: { persistSession: false, autoRefreshToken: false },
+});
+
+/** The data of an SDK call, or its error thrown. */
+export async function dataOf(call) {
+  const { data, error } = await call;
+  if (error) throw refusalFrom(error) ?? error;
+  return data;
+}
+
+export const callSql = (name, args) => dataOf(service.rpc(name, args));
+
+/** Calls a function that only the worker may call. */
+export const callInternal = (name, input, options) =>
+  dataOf(
+    service.functions.invoke(name, {
+      ...options,
+      body: input,
+      headers: { [WORKER_SECRET_HEADER]: Deno.env.get('WORKER_SECRET') },
+    }),
+  );

@@ -1,0 +1,1 @@
+export * from 'npm:yup@1.7.1';
