@@ -1,0 +1,45 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/app/CrashBoundary';
+import { GestureRoot } from './src/app/GestureRoot';
+import { ToastHost } from './src/app/ToastHost';
+import { useLettering } from './src/app/useLettering';
+import { Splash } from './src/components/Splash';
+import { settings } from './src/config/settings';
+import { settingsProblems } from './src/domain/settingsProblems';
+import { startCrashReports } from './src/lib/crashReports';
+import { RootStack } from './src/navigation/RootStack';
+import { SetupProblems } from './src/screens/SetupProblems';
+import { colors, paperTheme } from './src/styles/theme';
+
+const problems = settingsProblems(settings);
+
+function Content() {
+  if (!useLettering()) return <Splash />;
+  return problems.length ? <SetupProblems problems={problems} /> : <RootStack />;
+}
+
+export default function App() {
+  useEffect(() => void startCrashReports(), []);
+  return (
+    <GestureRoot style={styles.root}>
+      <StatusBar style="light" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaperProvider theme={paperTheme}>
+          <CrashBoundary>
+            <ToastHost>
+              <Content />
+            </ToastHost>
+          </CrashBoundary>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.canvas },
+});

@@ -1,0 +1,9 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+/** Runs a command in this terminal, and throws if it fails. */
+export async function run(command, args, { env, ...options } = {}) {
+  const child = spawn(command, args, { stdio: 'inherit', env: { ...process.env, ...env }, ...options });
+  const [code] = await once(child, 'exit');
+  if (code !== 0) throw new Error(`"${command} ${args.join(' ')}" failed.`);
+}

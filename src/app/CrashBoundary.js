@@ -1,0 +1,40 @@
+import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js';
+import { reloadAppAsync } from 'expo';
+import { Component } from 'react';
+import { Button } from '../components/Button';
+import { Outcome } from '../components/Outcome';
+import { Screen } from '../components/Screen';
+import { TopBar } from '../components/TopBar';
+import { reportCrash } from '../lib/crashReports';
+
+const CRASHED = {
+  icon: mdiAlertCircleOutline,
+  title: 'Something went wrong',
+  message: 'Your saved answers and recordings are safe. Reload to carry on where you were.',
+};
+const NOT_DOWNLOADED = {
+  icon: mdiCloudOffOutline,
+  title: 'You are offline',
+  message: 'This part of Foothold could not be loaded. Check your connection, then reload.',
+};
+
+export class CrashBoundary extends Component {
+  state = { outcome: null };
+
+  static getDerivedStateFromError(error) {
+    return { outcome: error?.name === 'AsyncRequireError' ? NOT_DOWNLOADED : CRASHED };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
+  }
+
+  render() {
+    if (!this.state.outcome) return this.props.children;
+    return (
+      <Screen header={<TopBar />} footer={<Button label="Reload" onPress={reloadAppAsync} />}>
+        <Outcome {...this.state.outcome} />
+      </Screen>
+    );
+  }
+}

@@ -1,0 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../styles/theme';
+
+export function Column({ gap = 'gap', grow, center, style, ...rest }) {
+  return (
+    <View style={[{ gap: space[gap] }, grow && styles.grow, center && styles.center, style]} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1, flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, size, space } from '../../styles/theme';
+import { Text } from '../Text';
+
+/** A control with its label above, and its error or hint below. */
+export function Labelled({ label, error, hint, grow, children }) {
+  return (
+    <View style={[styles.group, grow && styles.grow]}>
+      {label ? (
+        <Text variant="label" style={styles.inset}>
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {error || hint ? (
+        <Text
+          variant="caption"
+          tone={error ? 'bad' : 'muted'}
+          role={error ? 'alert' : undefined}
+          style={styles.inset}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** The pill that an input sits in. */
+export const inputFrame = ({ isFocused, error }) => [
+  styles.frame,
+  isFocused && styles.focused,
+  Boolean(error) && styles.wrong,
+];
+
+const styles = StyleSheet.create({
+  group: { gap: 6 },
+  grow: { flex: 1, alignSelf: 'flex-start' },
+  inset: { paddingHorizontal: 22 },
+  frame: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.edge,
+    borderRadius: radius.block,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.gold },
+  wrong: { borderColor: colors.bad },
+});

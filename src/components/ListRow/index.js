@@ -1,0 +1,44 @@
+import { mdiChevronRight } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { textSize } from '../../styles/lettering';
+import { space } from '../../styles/theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+
+/** `trailing` is read as part of the row; `action` is a control of its own beside it. */
+export function ListRow({ leading, title, subtitle, tone, trailing, action, onPress, label }) {
+  const Frame = onPress ? Touch : View;
+  return (
+    <View style={styles.wrapping}>
+      <Frame style={[styles.row, styles.main]} {...(onPress && { onPress, label })}>
+        {leading}
+        <View style={[styles.wrapping, styles.rest]}>
+          <View style={styles.words}>
+            <Text variant="value" tone={tone}>
+              {title}
+            </Text>
+            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          </View>
+          {trailing}
+        </View>
+        {onPress && !trailing && !action && <Icon path={mdiChevronRight} size={20} />}
+      </Frame>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140) },
+  rest: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(110) },
+});

@@ -1,0 +1,38 @@
+import { FlatList } from 'react-native';
+import { Button } from '../Button';
+import { Column } from '../Column';
+import { Empty } from '../Empty';
+import { ReadStatus } from '../ReadStatus';
+import { screenContent } from '../Screen';
+
+/**
+ * The body of a `<Screen scroll={false}>` for an infinite query whose pages are `{ rows }`.
+ * Rows have an `id`; `empty` holds Empty's props.
+ */
+export function PagedList({ query, noun, header, empty, renderRow }) {
+  const { data, error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
+  return (
+    <FlatList
+      data={data?.pages.flatMap((page) => page.rows)}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) => renderRow(item)}
+      initialNumToRender={6}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={screenContent}
+      onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        <Column>
+          {header}
+          <ReadStatus query={query} noun={noun} />
+        </Column>
+      }
+      ListEmptyComponent={data ? <Empty {...empty} /> : null}
+      ListFooterComponent={
+        hasNextPage ? (
+          <Button label="Show more" kind="quiet" busy={isFetchingNextPage} onPress={fetchNextPage} />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '../../styles/theme';
+import { Rise } from '../Motion';
+
+/**
+ * A header and a footer that stay put, around content that scrolls, in a readable column.
+ * With `scroll={false}` the content brings its own list, padded with `screenContent`.
+ */
+export function Screen({ header, footer, scroll = true, scrollRef, children }) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.window}>
+      <Rise
+        style={[
+          styles.fill,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
+        {header ? <View style={styles.column}>{header}</View> : null}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={screenContent}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </Rise>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.edge },
+  content: { flexGrow: 1, gap: space.gap, paddingTop: space.xs, paddingBottom: space.md },
+  footer: { gap: space.gap, paddingTop: space.sm, paddingBottom: space.edge },
+});
+
+export const screenContent = [styles.column, styles.content];

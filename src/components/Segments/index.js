@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../styles/theme';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+
+/** Switches between views of one screen. Each option is `{ value, label }`. */
+export function Segments({ label, options, value, onChange }) {
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touch
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="chip" tone={isSelected ? 'gold' : 'text'} center>
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radius.block,
+    backgroundColor: colors.card,
+  },
+  segment: { flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.pill },
+  selected: { backgroundColor: colors.raised },
+});

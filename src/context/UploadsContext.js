@@ -1,0 +1,3 @@
+export const UploadsProvider = ({ children }) => children;
+
+export const useUploads = () => ({ waiting: [] });

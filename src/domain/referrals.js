@@ -1,0 +1,1 @@
+export const canRefer = (account) => account.role === 'recruiter' && account.plan_type !== 'company';

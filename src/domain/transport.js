@@ -1,0 +1,1 @@
+export { invokeOptions } from '../../supabase/functions/_shared/rules/transport';

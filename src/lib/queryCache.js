@@ -1,0 +1,73 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { watchConnection } from './connection';
+import { accountPrefix, deviceStore } from './deviceStore';
+import { watchForeground } from './foreground';
+
+const KEEP_MS = 14 * 24 * 3_600_000;
+const FRESH_MS = 1000;
+// Leaves room for drafts, and stays under Android's 2 MB for one stored value.
+const MAX_STORED_CHARS = 600_000;
+
+onlineManager.setEventListener(watchConnection);
+focusManager.setEventListener(watchForeground);
+
+function newestThatFit(stored) {
+  let room = MAX_STORED_CHARS;
+  const queries = [...stored.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    // A failed refresh leaves the data worth keeping, but not the error.
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      const chars = JSON.stringify(query).length;
+      const fits = chars <= room;
+      if (fits) room -= chars;
+      return fits;
+    });
+  return { ...stored, clientState: { mutations: [], queries } };
+}
+
+/**
+ * One account's reads, kept on the device unless a query sets `meta: { transient: true }`.
+ * Every write refreshes what is on screen, so that no list is stale after a save.
+ */
+export function createQueryCache(userId) {
+  let isOpen = Boolean(userId);
+  const client = new QueryClient({
+    mutationCache: new MutationCache({ onSettled: () => void client.invalidateQueries() }),
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: KEEP_MS,
+        staleTime: FRESH_MS,
+        retry: (failures, error) => failures < 1 && error.status >= 500,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  const persister = createAsyncStoragePersister({
+    key: `${accountPrefix(userId)}reads`,
+    storage: {
+      getItem: deviceStore.read,
+      setItem: (key, value) => isOpen && deviceStore.write(key, value),
+      removeItem: deviceStore.remove,
+    },
+    serialize: newestThatFit,
+    deserialize: (stored) => stored,
+    retry: removeOldestQuery,
+  });
+  const shouldDehydrateQuery = ({ state, meta }) => state.data != null && !meta?.transient;
+  return {
+    client,
+    persistOptions: { persister, maxAge: KEEP_MS, dehydrateOptions: { shouldDehydrateQuery } },
+    erase() {
+      isOpen = false;
+      return deviceStore.removeUnder(accountPrefix(userId));
+    },
+  };
+}

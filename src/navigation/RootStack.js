@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense } from 'react';
+import { Splash } from '../components/Splash';
+import { AssessmentRunner } from '../screens/AssessmentRunner';
+import { GuestEntry } from '../screens/GuestEntry';
+import { navigationTheme } from '../styles/theme';
+import { linking } from './linking';
+
+const Stack = createNativeStackNavigator();
+
+// The one lazy boundary: a guest downloads nothing behind it.
+const AccountArea = lazy(() => import('./AccountArea'));
+
+const Account = () => (
+  <Suspense fallback={<Splash />}>
+    <AccountArea />
+  </Suspense>
+);
+
+const byToken = ({ params }) => params.token;
+
+export function RootStack() {
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      fallback={<Splash />}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Account" component={Account} />
+        <Stack.Screen name="GuestEntry" component={GuestEntry} getId={byToken} />
+        <Stack.Screen
+          name="AssessmentRunner"
+          component={AssessmentRunner}
+          getId={byToken}
+          options={{ gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

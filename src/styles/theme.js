@@ -1,0 +1,75 @@
+import { colors } from './brand';
+import { fontFamilies, textSize } from './lettering';
+
+export { colors };
+
+export const warmGradient = [colors.ember, colors.gold];
+
+/** Grounds for text of the same tone. */
+export const tints = {
+  text: colors.raised,
+  gold: 'rgba(255, 217, 63, 0.13)',
+  info: 'rgba(61, 185, 255, 0.15)',
+  good: 'rgba(57, 217, 138, 0.13)',
+  bad: 'rgba(255, 138, 128, 0.1)',
+};
+
+export const shadows = {
+  ember: '0 4px 16px rgba(255, 123, 43, 0.28)',
+  gold: '0 0 14px rgba(255, 217, 63, 0.2)',
+  halo: '0 0 70px rgba(255, 150, 50, 0.26)',
+  float: '0 8px 24px rgba(0, 0, 0, 0.45)',
+};
+
+export const space = { xs: 4, sm: 8, gap: 12, md: 16, edge: 20, lg: 24, xl: 32, xxl: 48 };
+export const radius = { key: 14, area: 20, block: 28, pill: 999 };
+export const size = { target: 44, control: 56, column: 640 };
+export const motion = { durationMs: 280, risePx: 12 };
+
+const face = (family, points, leading, rest) => ({
+  fontFamily: fontFamilies[family],
+  fontSize: textSize(points),
+  lineHeight: textSize(leading),
+  ...rest,
+});
+const capitals = (letterSpacing) => ({ textTransform: 'uppercase', letterSpacing });
+
+export const type = {
+  hero: face('display', 44, 56, capitals(0)),
+  title: face('display', 24, 30, capitals(0)),
+  figure: face('display', 22, 28),
+  header: face('display', 19, 26, capitals(1)),
+  section: face('display', 16, 22, capitals(0.8)),
+  button: face('display', 15, 20, capitals(0.8)),
+  question: face('heavy', 22, 29),
+  heading: face('heavy', 19, 25),
+  value: face('heavy', 16, 22),
+  chip: face('heavy', 13, 18),
+  label: face('heavy', 12, 16, capitals(0.8)),
+  tab: face('heavy', 11, 15),
+  body: face('plain', 16, 22),
+  caption: face('plain', 14, 19),
+  small: face('plain', 12, 16),
+  code: face('code', 14, 22),
+};
+
+export const paperTheme = {
+  dark: true,
+  fonts: { ...type, default: { fontFamily: fontFamilies.plain } },
+  colors: { primary: colors.ember, background: colors.canvas, surface: colors.card, onSurface: colors.text },
+};
+
+const navigationFont = { fontFamily: fontFamilies.heavy, fontWeight: 'normal' };
+
+export const navigationTheme = {
+  dark: true,
+  colors: {
+    primary: colors.gold,
+    background: colors.canvas,
+    card: colors.canvas,
+    text: colors.text,
+    border: colors.line,
+    notification: colors.ember,
+  },
+  fonts: { regular: navigationFont, medium: navigationFont, bold: navigationFont, heavy: navigationFont },
+};
