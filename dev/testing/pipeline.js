@@ -1,0 +1,30 @@
+import { FORWARD_STAGES } from '../../supabase/functions/_shared/rules/stages.js';
+import { invoke } from './calls.js';
+import { sql } from './database.js';
+
+export const stageOf = async (applicationId) =>
+  (await sql('select stage from applications where id = $1', [applicationId]))[0].stage;
+
+export async function moveStage(recruiter, applicationId, to, { from, ...choices } = {}) {
+  const move = { applicationId, from: from ?? (await stageOf(applicationId)), to, ...choices };
+  return invoke(recruiter.client, 'pipeline', { action: 'move', ...move });
+}
+
+/** Walks an application forward to `stage`, or rejects it. Returns the `interview` and `invite` made on the way. */
+export async function advanceTo(recruiter, applicationId, stage, { questions, dueAt, assessmentId } = {}) {
+  const after = (reached) => FORWARD_STAGES.indexOf(reached) + 1;
+  const steps =
+    stage === 'Rejected' ? [stage] : FORWARD_STAGES.slice(after(await stageOf(applicationId)), after(stage));
+  const choices = { interview: { questions, dueAt }, assessmentId };
+  const made = { interview: null, invite: null };
+  for (const step of steps) {
+    const { interview, invite } = await moveStage(recruiter, applicationId, step, choices);
+    made.interview ??= interview;
+    made.invite ??= invite;
+  }
+  return made;
+}
+
+export const sendAssessment = async (recruiter, applicationId, assessmentId) =>
+  (await invoke(recruiter.client, 'pipeline', { action: 'sendAssessment', applicationId, assessmentId }))
+    .invite;

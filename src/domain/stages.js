@@ -1,0 +1,1 @@
+export { FORWARD_STAGES, STAGES } from '../../supabase/functions/_shared/rules/stages';
