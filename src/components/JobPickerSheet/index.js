@@ -1,0 +1,75 @@
+import { mdiMagnify } from '@mdi/js';
+import { useState } from 'react';
+import { JOB_STATUS_BADGES } from '../../data/jobStatuses';
+import { dotted } from '../../utils/dotted';
+import { formatJobPlace } from '../../utils/jobPlace';
+import { Choice } from '../Choice';
+import { Column } from '../Column';
+import { Empty } from '../Empty';
+import { Field } from '../Field';
+import { Loaded } from '../Loaded';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+const MAX_SHOWN = 20;
+
+const detailsOf = (job) =>
+  dotted(job.status !== 'open' && JOB_STATUS_BADGES[job.status].label, formatJobPlace(job));
+
+/** `query` is useRecruiterJobs' result and `value` a job's id. `noneLabel` adds a choice that gives null. */
+export function JobPickerSheet({ query, value, noneLabel, onChange, onPostJob, onClose }) {
+  const [search, setSearch] = useState('');
+  const closingAfter = (act) => () => {
+    onClose();
+    act();
+  };
+
+  function listJobs(jobs) {
+    if (!jobs.length && !noneLabel) {
+      const action = onPostJob && { label: 'Post a job', onPress: closingAfter(onPostJob) };
+      return <Empty message="You have no jobs yet." action={action} />;
+    }
+    const found = jobs.filter(({ title }) => title.toLowerCase().includes(search.trim().toLowerCase()));
+    return (
+      <>
+        {jobs.length > MAX_SHOWN && (
+          <Field
+            hideLabel
+            label="Find a job"
+            placeholder="Job title"
+            icon={mdiMagnify}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
+        <Column gap="sm" role="radiogroup" aria-label="Jobs">
+          {noneLabel ? (
+            <Choice title={noneLabel} selected={!value} onPress={closingAfter(() => onChange(null))} />
+          ) : null}
+          {found.slice(0, MAX_SHOWN).map((job) => (
+            <Choice
+              key={job.id}
+              title={job.title}
+              subtitle={detailsOf(job)}
+              selected={job.id === value}
+              onPress={closingAfter(() => onChange(job))}
+            />
+          ))}
+        </Column>
+        {jobs.length > MAX_SHOWN && (
+          <Text variant="caption" center>
+            {`Showing ${Math.min(found.length, MAX_SHOWN)} of ${jobs.length}. Type a title to find another.`}
+          </Text>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Sheet title="Choose a job" onClose={onClose}>
+      <Loaded query={query} noun="jobs">
+        {listJobs}
+      </Loaded>
+    </Sheet>
+  );
+}

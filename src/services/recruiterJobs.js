@@ -1,0 +1,3 @@
+import { callSql } from './client';
+
+export const listJobChoices = () => callSql('job_choices');

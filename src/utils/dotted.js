@@ -1,0 +1,2 @@
+/** "Northwind Labs · Berlin", leaving out what is empty. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
