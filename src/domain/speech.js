@@ -1,0 +1,1 @@
+export { splitAtFillers } from '../../supabase/functions/_shared/rules/speech';

@@ -1,0 +1,7 @@
+import { AppError } from '../rules/appError.js';
+import { ANALYSIS_FAILURE_CODE } from '../rules/engines.js';
+
+/** `cause` is the sentence that the app shows under "Analysis unavailable, retry". */
+export const unavailable = (cause) => new AppError(ANALYSIS_FAILURE_CODE, cause, 502);
+
+export const badReply = (fault) => unavailable(`The model’s reply ${fault}.`);
