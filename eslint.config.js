@@ -22,7 +22,7 @@ const zones = [
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
     target: `src/${folder}`,
     from: 'src',
-    except: [folder, ...allowed, ...OPEN_TO_ALL],
+    except: [...new Set([folder, ...allowed, ...OPEN_TO_ALL])],
   })),
   ...readdirSync('src/screens').map((screen) => ({
     target: `src/screens/${screen}`,
