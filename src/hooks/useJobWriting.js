@@ -1,0 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+import { draftJob, readJobDescription } from '../services/documents';
+import { useDocumentAnalysis } from './useDocumentAnalysis';
+
+export const useJobUpload = (onRead) => useDocumentAnalysis(readJobDescription, onRead);
+
+export const useJobDraft = () => useMutation({ mutationFn: draftJob });

@@ -1,0 +1,1 @@
+export const pickedBytes = ({ file }) => file.arrayBuffer();

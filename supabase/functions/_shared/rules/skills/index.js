@@ -1,0 +1,2 @@
+export { findSkills } from './findSkills.js';
+export { canonicalSkill, skillField, skillKey, suggestSkills, uniqueSkills } from './skillNames.js';
