@@ -17,6 +17,11 @@ create table public.applications (
   stage_changed_at timestamptz not null default now(),
   unique (job_id, candidate_id)
 );
+create index applications_by_candidate on public.applications (candidate_id, stage_changed_at desc, id desc);
+create index applications_by_recruiter on public.applications (recruiter_id, stage);
+create index applications_by_intro_video on public.applications (intro_video_key);
+create index applications_by_resume on public.applications (resume_key);
+-- Nothing is granted: both sides read through functions, so a fit score cannot reach a candidate.
 alter table public.applications enable row level security;
 
 create table public.application_history (
@@ -26,4 +31,6 @@ create table public.application_history (
   changed_at timestamptz not null default now(),
   changed_by uuid references public.users on delete set null
 );
+create index history_by_application on public.application_history (application_id, id);
+create index history_by_author on public.application_history (changed_by);
 alter table public.application_history enable row level security;

@@ -13,6 +13,11 @@ create table public.video_responses (
   analysis jsonb,
   analysis_status public.analysis_status not null default 'pending',
   analysis_error text,
-  created_at timestamptz not null default now()
+  created_at timestamptz not null default now(),
+  constraint one_answer_to_a_question unique (request_id, question_index),
+  constraint only_answers_have_a_question
+    check (num_nonnulls(request_id, question_index) = case kind when 'interview' then 2 else 0 end)
 );
+create index video_responses_by_owner on public.video_responses (owner_id);
+-- Nothing is granted: the analysis is for the recruiter, who reads it through a function.
 alter table public.video_responses enable row level security;
