@@ -1,0 +1,2 @@
+export { cleanText } from '../../supabase/functions/_shared/rules/cleanText';
+export * from '../../supabase/functions/_shared/rules/guestLimits';
