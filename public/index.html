@@ -13,6 +13,7 @@
       #root > svg { margin: auto; }
       * { scrollbar-width: thin; scrollbar-color: #404a58 transparent; }
       :focus-visible { outline: 3px solid #ffd93f; outline-offset: -2px; }
+      #warm-ground :focus-visible { outline-color: #14161d; outline-offset: 2px; }
       input:focus-visible, textarea:focus-visible { outline: none; caret-color: #ffd93f; }
       @media (prefers-reduced-motion: reduce) {
         * { animation: none !important; transition: none !important; }

@@ -3,8 +3,9 @@ import { TEST_SENTRY_ORIGIN } from '../../dev/webBuild.js';
 
 export { expect };
 
-// The browser logs every refused or dropped request, and tests cause those on purpose.
-const FAILED_REQUEST = /^Failed to load resource/;
+// The browser and the SDK log every refused or dropped request, and tests cause those on purpose.
+const FAILED_REQUEST =
+  /^(Failed to load resource|TypeError: Failed to fetch|AbortError|AuthRetryableFetchError)/;
 
 const storageOf = ({ session }) => ({
   cookies: [],

@@ -9,13 +9,17 @@ const LAST_USER_KEY = 'last-user';
 
 const SessionContext = createContext(null);
 
-/** `{ userId, isRecovery, endRecovery }`. The id is null when nobody is signed in. */
+/** `{ userId, isRecovery, amend }`. The id is null when nobody is signed in. */
 export const useSession = () => use(SessionContext);
 
 function followSession(onChange) {
   let current;
   function switchTo({ userId, isRecovery = false }) {
-    if (current?.userId === userId) return;
+    if (current?.userId === userId) {
+      // A renewed sign-in may be all that a failed read was waiting for.
+      current.cache.client.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+      return;
+    }
     Promise.allSettled([current?.cache.erase(), deviceStore.write(LAST_USER_KEY, userId)]);
     current = { userId, isRecovery, cache: createQueryCache(userId) };
     onChange(current);
@@ -32,7 +36,7 @@ export function SessionProvider({ fallback, children }) {
   const [session, setSession] = useState(null);
   useEffect(() => followSession(setSession), []);
   const value = useMemo(
-    () => ({ ...session, endRecovery: () => setSession({ ...session, isRecovery: false }) }),
+    () => ({ ...session, amend: (changes) => setSession((latest) => ({ ...latest, ...changes })) }),
     [session],
   );
   if (!session) return fallback;

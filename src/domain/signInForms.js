@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { readGuestLink } from './guestLink';
 import { emailField, nameField } from './personFields';
 
 export const MIN_PASSWORD_CHARS = 8;
@@ -9,7 +10,7 @@ const newPassword = string()
   .min(MIN_PASSWORD_CHARS, `Use at least ${MIN_PASSWORD_CHARS} characters.`)
   .max(MAX_PASSWORD_CHARS, `Use at most ${MAX_PASSWORD_CHARS} characters.`);
 
-export const emailForm = object({ email: emailField() });
+export const emailForm = object({ email: emailField('Enter an e-mail.') });
 export const signInForm = emailForm.shape({ password: string().required('Enter your password.') });
 export const signUpForm = emailForm.shape({ password: newPassword });
 export const newPasswordForm = object({ password: newPassword });
@@ -28,4 +29,14 @@ export const accountForm = object({
     is: 'recruiter',
     then: () => nameField('Enter the employer that you hire for.'),
   }),
+});
+
+export const pastedLinkForm = object({
+  link: string()
+    .required('Paste the link from your invitation.')
+    .test(
+      'link',
+      'This is not a whole assessment link. Copy it again, up to its last character.',
+      (link) => !link || Boolean(readGuestLink(link)),
+    ),
 });

@@ -1,6 +1,14 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
-import { openAccount, readAccount } from '../services/account';
+import { useUploads } from '../context/UploadsContext';
+import {
+  cancelDeletion,
+  openAccount,
+  readAccount,
+  renameAccount,
+  requestDeletion,
+} from '../services/account';
+import { endSignIn } from '../services/session';
 
 const queryKey = ['account'];
 
@@ -12,7 +20,27 @@ export function useAccountQuery(options) {
 /** The signed-in person's users row. Screens past first use always have one. */
 export const useAccount = () => useAccountQuery({ refetchOnMount: false }).data;
 
-export function useOpenAccount() {
+function useAccountChange(mutationFn) {
   const client = useQueryClient();
-  return async (details) => client.setQueryData(queryKey, await openAccount(details));
+  return useMutation({ mutationFn, onSuccess: (account) => client.setQueryData(queryKey, account) });
+}
+
+export const useOpenAccount = () => useAccountChange(openAccount);
+
+export const useCancelDeletion = () => useAccountChange(cancelDeletion);
+
+export function useRenameAccount() {
+  const { userId } = useSession();
+  return useAccountChange((details) => renameAccount(userId, details));
+}
+
+export function useRequestDeletion() {
+  const { discardAll } = useUploads();
+  return useMutation({
+    async mutationFn() {
+      await requestDeletion();
+      await discardAll();
+      await endSignIn('global');
+    },
+  });
 }

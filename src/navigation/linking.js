@@ -17,6 +17,9 @@ export const linking = {
   config: { screens: { Account: { screens: accountScreens }, ...guestPaths } },
   // The default gives up on a launch URL after 150 ms, which a cheap phone can exceed.
   getInitialURL: () => Linking.getInitialURL(),
-  getStateFromPath: (path, config) =>
-    /^\/?a\//i.test(path) ? guestLinkState(path) : getStateFromPath(path, config),
+  getStateFromPath(path, config) {
+    if (/^\/?a\//i.test(path)) return guestLinkState(path);
+    const referral = /^\/?r\/([\w-]+)/i.exec(path)?.[1];
+    return getStateFromPath(referral ? `/?referral=${referral}` : path, config);
+  },
 };

@@ -17,7 +17,7 @@ export const tints = {
 export const shadows = {
   ember: '0 4px 16px rgba(255, 123, 43, 0.28)',
   gold: '0 0 14px rgba(255, 217, 63, 0.2)',
-  halo: '0 0 70px rgba(255, 150, 50, 0.26)',
+  halo: '0 28px 56px rgba(255, 150, 50, 0.24)',
   float: '0 8px 24px rgba(0, 0, 0, 0.45)',
 };
 
@@ -35,6 +35,8 @@ const face = (family, points, leading, rest) => ({
 const capitals = (letterSpacing) => ({ textTransform: 'uppercase', letterSpacing });
 
 export const type = {
+  // A logo, so it keeps its size when text grows.
+  wordmark: { fontFamily: fontFamilies.display, fontSize: 46, lineHeight: 60, ...capitals(0) },
   hero: face('display', 44, 56, capitals(0)),
   title: face('display', 24, 30, capitals(0)),
   figure: face('display', 22, 28),

@@ -43,8 +43,9 @@ end $$;
 grant execute on function private.require_caller to authenticated;
 
 -- First use. Repeating it returns the account as it is, so a role cannot be changed this way.
-create function public.open_account(p_role public.user_role, p_name text, p_employer_name text default null)
-returns jsonb language plpgsql security definer set search_path = '' as $$
+create function public.open_account(
+  p_role public.user_role, p_name text, p_employer_name text default null, p_referral_code text default null
+) returns jsonb language plpgsql security definer set search_path = '' as $$
 begin
   insert into public.users (id, role, name, email, employer_name, referral_code)
   select id, p_role, btrim(p_name), lower(email),
@@ -52,6 +53,9 @@ begin
     case when p_role = 'recruiter' then private.new_code(8) end
   from auth.users where id = auth.uid()
   on conflict (id) do nothing;
+  if found and p_role = 'recruiter' and btrim(p_referral_code) <> '' then
+    perform private.count_referral(p_referral_code);
+  end if;
   return (select to_jsonb(account) from public.users account where id = auth.uid());
 end $$;
 grant execute on function public.open_account to authenticated;

@@ -1,4 +1,56 @@
+import { mdiBriefcase, mdiCog, mdiFileSearch, mdiGift } from '@mdi/js';
+import { ActionList } from '../../components/ActionList';
+import { Block } from '../../components/Block';
+import { Disc } from '../../components/Disc';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
+import { canRefer } from '../../domain/referrals';
+import { useAccount } from '../../hooks/useAccount';
+import { useGo } from '../../hooks/useGo';
+import { initialsOf } from '../../utils/words';
 
-export const Menu = () => <Screen header={<TopBar />} />;
+export function Menu() {
+  const go = useGo();
+  const account = useAccount();
+  const opening = (screen, icon, title, subtitle) => ({
+    icon,
+    title,
+    subtitle,
+    label: title,
+    onPress: () => go.to(screen),
+  });
+  return (
+    <Screen header={<TopBar title="Menu" />}>
+      <Block>
+        <ListRow
+          leading={<Disc text={initialsOf(account.name)} size={64} />}
+          title={account.name}
+          subtitle={account.employer_name}
+        />
+      </Block>
+      <Section title="Hiring">
+        <ActionList
+          actions={[
+            opening('RecruiterJobs', mdiBriefcase, 'Your jobs', 'Post, edit, close and reopen'),
+            opening(
+              'ResumeInsights',
+              mdiFileSearch,
+              'Resume Insights',
+              'A summary and 8 questions for any resume',
+            ),
+          ]}
+        />
+      </Section>
+      <Section title="Account">
+        <ActionList
+          actions={[
+            canRefer(account) && opening('ReferEarn', mdiGift, 'Refer & Earn', 'Invite other recruiters'),
+            opening('Settings', mdiCog, 'Settings', 'Your details, privacy and sign-out'),
+          ]}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,4 +1,31 @@
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { FormField } from '../../components/FormField';
+import { PromptForm } from '../../components/PromptForm';
+import { readGuestLink } from '../../domain/guestLink';
+import { pastedLinkForm } from '../../domain/signInForms';
+import { useGo } from '../../hooks/useGo';
 
-export const OpenLink = () => <Screen header={<TopBar />} />;
+export function OpenLink() {
+  const go = useGo();
+  return (
+    <PromptForm
+      title="Open your assessment"
+      subtitle="No account needed"
+      onBack={go.back}
+      schema={pastedLinkForm}
+      initialValues={{ link: '' }}
+      submitLabel="Open"
+      onSubmit={({ link }) => go.to('GuestEntry', readGuestLink(link))}
+    >
+      {({ submitForm }) => (
+        <FormField
+          name="link"
+          label="Assessment link"
+          kind="verbatim"
+          inputMode="url"
+          hint="Paste the link from your invitation. Opening it does not start the clock."
+          onSubmitEditing={submitForm}
+        />
+      )}
+    </PromptForm>
+  );
+}
