@@ -1,0 +1,45 @@
+import { mdiCheckCircle, mdiCloudUpload, mdiLockOutline } from '@mdi/js';
+import { Button } from '../Button';
+import { ErrorNotice } from '../ErrorNotice';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+/** Takes what useApply returns. */
+export function ApplyFooter({ state, busy, error, onApply, onView, onRetry }) {
+  switch (state) {
+    case 'open':
+      return (
+        <>
+          <ErrorNotice error={error} />
+          <Text variant="small" center>
+            Sends your profile, resume and intro video
+          </Text>
+          <Button label="Apply" busy={busy} onPress={onApply} />
+        </>
+      );
+    case 'queued':
+      if (error)
+        return <ErrorNotice error={error} message="Your application was not sent" onRetry={onRetry} />;
+      return (
+        <Notice
+          icon={mdiCloudUpload}
+          tone="info"
+          title="Uploading…"
+          message="Your application is sent as soon as your video arrives."
+        />
+      );
+    case 'applied':
+      return (
+        <Notice
+          icon={mdiCheckCircle}
+          tone="good"
+          title="Already applied"
+          action={{ label: 'View', spokenLabel: 'View application', onPress: onView }}
+        />
+      );
+    case 'closed':
+      return <Notice icon={mdiLockOutline} title="This job is no longer taking applications." />;
+    default:
+      return null;
+  }
+}
