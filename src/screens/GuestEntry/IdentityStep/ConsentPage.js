@@ -1,0 +1,50 @@
+import { mdiAccountCheck, mdiCardAccountDetails, mdiDeleteClock, mdiShieldLock } from '@mdi/js';
+import { Block } from '../../../components/Block';
+import { Button } from '../../../components/Button';
+import { Choice } from '../../../components/Choice';
+import { Icon } from '../../../components/Icon';
+import { LinkButton } from '../../../components/LinkButton';
+import { ListRow } from '../../../components/ListRow';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+
+const termsOf = (employerName) => [
+  [mdiCardAccountDetails, 'Two photos, before the clock starts', 'A government photo ID and a selfie'],
+  [mdiShieldLock, 'Software compares the faces', 'On our own server. No face template is kept'],
+  [
+    mdiAccountCheck,
+    'A person decides',
+    `${employerName} sees both photos. The result never stops your assessment`,
+  ],
+  [mdiDeleteClock, 'Then they are deleted', '7 days after that decision, and within 30 days at most'],
+];
+
+export function ConsentPage({ header, employerName, hasAgreed, onAgreeChange, onContinue, onDecline }) {
+  const footer = (
+    <>
+      <Button label="Open camera" disabled={!hasAgreed} onPress={onContinue} />
+      <LinkButton label="Go on without the check" onPress={onDecline} />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Text variant="title" center>
+        Show that it is you
+      </Text>
+      <Block>
+        {termsOf(employerName).map(([icon, title, subtitle]) => (
+          <ListRow key={title} leading={<Icon path={icon} tone="gold" />} title={title} subtitle={subtitle} />
+        ))}
+      </Block>
+      <Choice
+        role="checkbox"
+        title="I agree to the face check"
+        selected={hasAgreed}
+        onPress={() => onAgreeChange(!hasAgreed)}
+      />
+      <Text variant="caption" center>
+        You can say no and still take the assessment. The employer sees that you declined.
+      </Text>
+    </Screen>
+  );
+}
