@@ -1,0 +1,1 @@
+export { JOB_LIMITS } from '../../supabase/functions/_shared/rules/jobLimits';

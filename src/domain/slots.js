@@ -1,0 +1,36 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { formatMoment } from '../utils/time';
+import { firstNameOf } from '../utils/words';
+
+const WEB_LINK = /https?:\/\/[^\s<>"]*[^\s<>".,;)]/i;
+const BARE_LINK = /^(?:[a-z\d-]+\.)+[a-z]{2,}\/\S+$/i;
+
+export const slotEnd = ({ startsAt, durationMin }) => addMinutes(startsAt, durationMin);
+
+/** The web link in a slot's place, or null. No other kind of link is ever opened. */
+export const meetingLink = ({ place }) =>
+  WEB_LINK.exec(place)?.[0] ?? (BARE_LINK.test(place) ? `https://${place}` : null);
+
+const OCCASIONS = {
+  scheduled: { subject: 'Interview', news: 'is set for' },
+  changed: { subject: 'Interview changed', news: 'has changed. It is now set for' },
+  cancelled: { subject: 'Interview cancelled', news: 'is cancelled. It was set for' },
+};
+
+/** What the recruiter sends the candidate when a slot is scheduled, changed or cancelled. */
+export function slotMessage(slot, occasion, recruiter) {
+  const { subject, news } = OCCASIONS[occasion];
+  const where =
+    slot.type === 'live' ? `Where: ${slot.place}` : 'It is a recorded interview, so you need not travel.';
+  const details = `It takes ${slot.durationMin} minutes. ${where}\n\nIt is also under Invitations in Foothold, in your own time zone.`;
+  return {
+    to: slot.candidateEmail,
+    subject: `${subject}: ${slot.jobTitle} at ${recruiter.employer_name}`,
+    body: [
+      `Hello ${firstNameOf(slot.candidateName)},`,
+      `Your interview for ${slot.jobTitle} ${news} ${formatMoment(slot.startsAt)}.`,
+      occasion === 'cancelled' ? 'I am sorry for the change of plan.' : details,
+      `${recruiter.name}\n${recruiter.employer_name}`,
+    ].join('\n\n'),
+  };
+}
