@@ -4,7 +4,7 @@ import { object } from '../_shared/yup.js';
 import { drainTasks } from './drainTasks.js';
 
 async function tick() {
-  const closed = await callSql('close_overdue_attempts');
+  const closed = await callSql('sweep');
   // The reply does not wait for tasks, so a slow one never delays the next sweep.
   const draining = drainTasks().catch((error) => console.error(`Tasks stopped: ${error.message}`));
   globalThis.EdgeRuntime?.waitUntil(draining);
