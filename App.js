@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/app/CrashBoundary';
 import { GestureRoot } from './src/app/GestureRoot';
+import { keepAppOffline } from './src/app/keepAppOffline';
 import { ToastHost } from './src/app/ToastHost';
 import { useLettering } from './src/app/useLettering';
 import { Splash } from './src/components/Splash';
@@ -23,7 +24,10 @@ function Content() {
 }
 
 export default function App() {
-  useEffect(() => void startCrashReports(), []);
+  useEffect(() => {
+    startCrashReports();
+    keepAppOffline();
+  }, []);
   return (
     <GestureRoot style={styles.root}>
       <StatusBar style="light" />

@@ -18,6 +18,7 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
