@@ -1,6 +1,7 @@
+import { appIdentity } from './scripts/support/appIdentity.js';
 import { colors } from './src/styles/brand.js';
 
-const appId = process.env.FOOTHOLD_APP_ID || 'app.foothold';
+const { appId, pathPrefixes } = appIdentity(process.env);
 const webOrigin = process.env.EXPO_PUBLIC_WEB_ORIGIN?.trim();
 // Phones open an app from a web link only over HTTPS.
 const linkHost = webOrigin?.startsWith('https://') ? new URL(webOrigin).hostname : undefined;
@@ -39,7 +40,7 @@ export default {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: ['/a/', '/r/'].map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+        data: pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
       },
     ],
   },

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { run } from '../scripts/support/commands.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -15,3 +16,11 @@ export const launchOptions = (...moreArgs) => ({
   executablePath: findChromium(),
   args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts', '--disable-gpu', ...moreArgs],
 });
+
+export async function ensureChromium() {
+  if (findChromium()) return;
+  const canUseApt = process.getuid?.() === 0 && existsSync('/usr/bin/apt-get');
+  if (!canUseApt) return run('npx', ['playwright', 'install', 'chromium']);
+  await run('apt-get', ['update', '-qq']);
+  await run('apt-get', ['install', '-y', '-qq', 'chromium'], { env: { DEBIAN_FRONTEND: 'noninteractive' } });
+}

@@ -2,28 +2,33 @@ import compression from 'compression';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
-import { run } from './commands.js';
+import { run } from '../scripts/support/commands.js';
 import { localSupabase } from './localSupabase.js';
 
 export const TEST_BUILD = '.cache/web';
+export const PHONE_BUILD = '.cache/phones';
 
 // Nothing listens here: browser tests answer for it, and read the crash reports.
 export const TEST_SENTRY_ORIGIN = 'http://127.0.0.1:54399';
 
-/** Exports the app, set up for the local Supabase whatever .env says. */
-export function exportForTests(platform = 'web', folder = TEST_BUILD) {
-  const { url, publicKey } = localSupabase();
-  return run('npx', ['expo', 'export', '--platform', platform, '--no-bytecode', '--output-dir', folder], {
-    env: {
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DOTENV: '1',
-      EXPO_PUBLIC_SUPABASE_URL: url,
-      EXPO_PUBLIC_SUPABASE_KEY: publicKey,
-      EXPO_PUBLIC_SENTRY_DSN: `${TEST_SENTRY_ORIGIN.replace('//', '//key@')}/1`,
-    },
+/** Build settings for the local Supabase, whatever .env says. */
+export const testBuildSettings = () => ({
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_SUPABASE_URL: localSupabase().url,
+  EXPO_PUBLIC_SUPABASE_KEY: localSupabase().publicKey,
+  EXPO_PUBLIC_SENTRY_DSN: `${TEST_SENTRY_ORIGIN.replace('//', '//key@')}/1`,
+});
+
+export const exportForTests = () =>
+  run('node', ['scripts/buildWeb.js', TEST_BUILD], { env: testBuildSettings() });
+
+/** The iOS and Android bundles, as text so that tests can read them. */
+export const exportPhoneBundles = () =>
+  run('npx', ['expo', 'export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', PHONE_BUILD], {
+    env: testBuildSettings(),
   });
-}
 
 /** Serves a folder as a static host would: gzip, and index.html for any other path. */
 export async function serveFolder(folder = TEST_BUILD) {

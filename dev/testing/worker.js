@@ -1,16 +1,11 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { wakeWorker } from '../localSupabase.js';
-
-const POLL_MS = 250;
+import { retryFor } from '../retryFor.js';
 
 /** Keeps waking the worker until `check` returns something truthy, and returns that. */
-export async function workUntil(check, timeoutMs = 40_000) {
-  const stopAt = Date.now() + timeoutMs;
-  while (Date.now() < stopAt) {
+export const workUntil = (check, timeoutMs = 40_000) =>
+  retryFor(timeoutMs, async () => {
     await wakeWorker();
     const result = await check();
-    if (result) return result;
-    await sleep(POLL_MS);
-  }
-  throw new Error(`The worker did not get there in ${timeoutMs} ms: ${check}`);
-}
+    if (!result) throw new Error(`The worker did not get there in ${timeoutMs} ms: ${check}`);
+    return result;
+  });

@@ -7,3 +7,15 @@ export async function run(command, args, { env, ...options } = {}) {
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new Error(`"${command} ${args.join(' ')}" failed.`);
 }
+
+/** Runs a command's body. A failure prints its sentence, not a stack. */
+export async function asCommand(body) {
+  try {
+    await body(process.argv.slice(2));
+  } catch (error) {
+    console.error(
+      error.syscall?.includes('spawn') ? `Install ${error.path} first: it is not on PATH.` : error.message,
+    );
+    process.exit(1);
+  }
+}
