@@ -2,6 +2,8 @@
 // Runs in Deno: serves one Edge Function on a free loopback port, and prints where.
 const bareBytes = Deno.memoryUsage().rss;
 const { serve } = Deno;
+// A hosted function has no threads.
+delete globalThis.Worker;
 
 Deno.serve = (handler) =>
   serve(

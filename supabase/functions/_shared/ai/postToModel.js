@@ -1,3 +1,4 @@
+import { cleanText } from '../rules/cleanText.js';
 import { badReply, unavailable } from './failures.js';
 import { numberSetting } from './settings.js';
 
@@ -31,9 +32,7 @@ async function send({ url, key }, { headers, body }) {
   }
 }
 
-// Postgres stores neither NUL nor half a surrogate pair.
-const tidied = (_key, value) =>
-  typeof value === 'string' ? value.toWellFormed().replaceAll('\0', '').trim() : value;
+const tidied = (_key, value) => (typeof value === 'string' ? cleanText(value).trim() : value);
 
 export function parseReply(text) {
   try {

@@ -1,21 +1,14 @@
 import { modelEngine } from '../rules/engines.js';
+import { spendAllowance } from './allowance.js';
 import { badReply, unavailable } from './failures.js';
 import { heardWords, VERBATIM_PROMPT } from './heardWords.js';
 import { postToModel } from './postToModel.js';
 import { requireSwitchedOn, transcriptionEndpoint } from './settings.js';
 
-/**
- * The words of a recording, or '' for silence, with the engine that heard them.
- * `loadAudio` gives a File, and is called only when there is an endpoint to send it to.
- */
-export async function transcribe(loadAudio) {
-  requireSwitchedOn();
-  const endpoint = transcriptionEndpoint();
-  if (!endpoint)
-    throw unavailable('This server has no speech model. Play the recording and judge it yourself.');
-
+async function transcribe(endpoint, audio) {
   const body = new FormData();
-  body.set('file', await loadAudio());
+  // Servers tell the format by the file's name.
+  body.set('file', audio, `speech.${audio.type.split(/[/;]/)[1]}`);
   body.set('model', endpoint.model);
   body.set('prompt', VERBATIM_PROMPT);
   body.set('temperature', '0');
@@ -23,4 +16,17 @@ export async function transcribe(loadAudio) {
   const reply = await postToModel(endpoint, { body });
   if (typeof reply.text !== 'string') throw badReply('holds no transcript');
   return { transcript: heardWords(reply), engine: modelEngine(endpoint.model) };
+}
+
+/**
+ * Spends one use of the owner's allowance, or fails before any file is fetched. Returns a function
+ * from an audio Blob to `{ transcript, engine }`, where silence is an empty transcript.
+ */
+export async function transcriber(ownerId, allowance) {
+  requireSwitchedOn();
+  const endpoint = transcriptionEndpoint();
+  if (!endpoint)
+    throw unavailable('This server has no speech model. Play the recording and judge it yourself.');
+  await spendAllowance(ownerId, allowance);
+  return (audio) => transcribe(endpoint, audio);
 }

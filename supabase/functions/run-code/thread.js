@@ -1,0 +1,3 @@
+import { runProgram } from './runProgram.js';
+
+self.onmessage = async ({ data }) => self.postMessage(await runProgram(data));

@@ -1,0 +1,38 @@
+import { waitPastAllowance } from '../_shared/ai/allowance.js';
+import { causeOf } from '../_shared/ai/failures.js';
+import { serveActions } from '../_shared/serveActions.js';
+import { callSql } from '../_shared/supabase.js';
+import { object, string } from '../_shared/yup.js';
+import { scoreAnswer } from './scoreAnswer.js';
+
+// One call stays inside a function's CPU allowance and the task's lease. The task comes round for the rest.
+const ANSWERS_PER_CALL = 17;
+const START_ANSWERS_FOR_MS = 8000;
+
+async function scoreAttempt(attemptId) {
+  const stopAt = Date.now() + START_ANSWERS_FOR_MS;
+  const batch = await callSql('answers_to_score', { p_attempt_id: attemptId, p_limit: ANSWERS_PER_CALL });
+  let left = batch.pendingCount;
+  for (const answer of batch.answers) {
+    const outcome = await scoreAnswer(batch.recruiterId, answer).then(
+      (result) => ({ status: 'done', ...result }),
+      (error) => ({ status: 'failed', reason: causeOf(error) }),
+    );
+    await callSql('save_answer_score', {
+      p_attempt_id: attemptId,
+      p_fingerprint: answer.fingerprint,
+      p_outcome: outcome,
+    });
+    left -= 1;
+    if (Date.now() > stopAt) break;
+  }
+  return left ? { waitSec: 1 } : {};
+}
+
+serveActions({
+  score: {
+    caller: 'worker',
+    input: object({ attemptId: string().uuid().required() }),
+    run: ({ input }) => scoreAttempt(input.attemptId).catch(waitPastAllowance),
+  },
+});

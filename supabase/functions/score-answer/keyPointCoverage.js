@@ -1,0 +1,27 @@
+import { likenessAmong, termsOf } from '../_shared/scoring/terms.js';
+
+// People make a point in their own words, so most of its terms are as good as all,
+// and the first term found says more than the last.
+const SHARE_FOR_FULL_CREDIT = 0.7;
+const CREDIT_CURVE = 0.55;
+// Far above a long essay's. A pasted word list would otherwise match everything.
+const MAX_TERMS_READ = 1000;
+
+/** How well an answer makes each key point, from 0 to 1. Words that the question hands over earn nothing. */
+export function keyPointCoverage({ prompt, keyPoints, answer }) {
+  const given = new Set(termsOf(prompt));
+  const isOwn = (term) => !given.has(term);
+  const said = termsOf(answer).slice(0, MAX_TERMS_READ);
+  const likeness = likenessAmong(said.filter(isOwn));
+  const repeatsQuestion = given.isSubsetOf(new Set(said)) && !said.some(isOwn);
+  const shareOf = (terms, worth) => terms.reduce((sum, term) => sum + worth(term), 0) / (terms.length || 1);
+
+  return keyPoints.map((point) => {
+    const terms = termsOf(point);
+    // A question such as "TCP or UDP?" holds its own answer.
+    const share = terms.some(isOwn)
+      ? shareOf(terms.filter(isOwn), likeness)
+      : shareOf(terms, (term) => Number(!repeatsQuestion && said.includes(term)));
+    return Math.min(1, share / SHARE_FOR_FULL_CREDIT) ** CREDIT_CURVE;
+  });
+}
