@@ -47,11 +47,25 @@ export function createOutbox({
     if (isOpen) timer ??= timers.setTimeout(flush, ms);
   }
 
-  function remove(id) {
+  function forget(id) {
     entries.delete(id);
     writes.delete(id);
     announce();
+  }
+
+  function remove(id) {
+    forget(id);
     return worked(store.remove(prefix + id));
+  }
+
+  /** Drops an entry that the server has, unless a newer write has taken its place, here or in another tab. */
+  async function settle(entry) {
+    if (!isCurrent(entry)) return;
+    const stored = await store.read(prefix + entry.id).catch(() => null);
+    if (!isOpen || !isCurrent(entry)) return;
+    const isOurs =
+      !entries.get(entry.id).isStored || JSON.stringify(stored?.value) === JSON.stringify(entry.value);
+    await (isOurs ? remove(entry.id) : forget(entry.id));
   }
 
   /** Resolves to whether it is worth going on to the next batch. */
@@ -67,8 +81,7 @@ export function createOutbox({
       return false;
     }
     failures = 0;
-    // Once closed, the same keys may hold a newer outbox's writes.
-    if (isOpen) await Promise.all(batch.filter(isCurrent).map(({ id }) => remove(id)));
+    await Promise.all(batch.map(settle));
     return true;
   }
 
@@ -100,6 +113,7 @@ export function createOutbox({
     subscribe,
     flush,
     remove,
+    settle,
 
     /** Takes up what an earlier run left, and starts sending. */
     async open() {

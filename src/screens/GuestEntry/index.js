@@ -1,4 +1,55 @@
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { useState } from 'react';
+import { useGuestEntry } from '../../hooks/useGuestEntry';
+import { EntryForm } from './EntryForm';
+import { AlreadyStarted, AlreadySubmitted, ClosedLink, Opening, UnknownLink } from './linkOutcomes';
+import { WelcomeBack } from './WelcomeBack';
 
-export const GuestEntry = () => <Screen header={<TopBar />} />;
+// Each of these says that the link is no longer what was read.
+const CHANGED_LINK = new Set(['link_closed', 'link_revoked', 'already_started', 'already_submitted']);
+
+export function GuestEntry({ route: { params }, navigation }) {
+  const { token } = params;
+  const { link, error, earlier, start, carryOn, reload } = useGuestEntry(token);
+  const [isSomeoneElse, setSomeoneElse] = useState(false);
+  const onBack = navigation.canGoBack() ? navigation.goBack : undefined;
+
+  const enterAfter = (work) =>
+    work.then(
+      () => navigation.popTo('AssessmentRunner', { token }),
+      (failure) => (CHANGED_LINK.has(failure.code) ? reload() : Promise.reject(failure)),
+    );
+  const continueIn = (seat) => enterAfter(carryOn(seat));
+
+  if (!earlier) return <Opening onBack={onBack} />;
+  if (earlier[0]?.email && !isSomeoneElse) {
+    return (
+      <WelcomeBack
+        seats={earlier}
+        link={link}
+        onBack={onBack}
+        onContinue={continueIn}
+        onSomeoneElse={() => setSomeoneElse(true)}
+      />
+    );
+  }
+
+  const ownSeat = earlier.find((seat) => !seat.email);
+  const { attempt, receipt } = ownSeat?.run.getSnapshot() ?? {};
+  const continueHere = () => continueIn(ownSeat);
+  if (receipt || link?.state === 'submitted') {
+    return <AlreadySubmitted {...(receipt ?? link)} onReceipt={ownSeat && continueHere} />;
+  }
+  if (attempt || link?.state === 'started') {
+    return <AlreadyStarted {...(attempt ?? link)} onBack={onBack} onContinue={continueHere} />;
+  }
+  if (error && !error.isRetryable) return <UnknownLink />;
+  if (!link) return <Opening error={error} onRetry={reload} onBack={onBack} />;
+  if (link.state !== 'ready') return <ClosedLink {...link} />;
+  return (
+    <EntryForm
+      link={link}
+      onBack={isSomeoneElse ? () => setSomeoneElse(false) : onBack}
+      onStart={(details) => enterAfter(start(details))}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export const questionKindNames = {
+  mcq: 'Multiple choice',
+  coding: 'Coding',
+  written: 'Written',
+  spoken: 'Spoken',
+};

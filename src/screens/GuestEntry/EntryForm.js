@@ -1,0 +1,105 @@
+import { mdiMicrophoneOff } from '@mdi/js';
+import { FormikProvider, useFormik } from 'formik';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormField } from '../../components/FormField';
+import { LinkButton } from '../../components/LinkButton';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TopBar } from '../../components/TopBar';
+import { entrySchema } from '../../domain/guestForms';
+import { useMicrophoneCheck } from '../../hooks/useMicrophoneCheck';
+import { space } from '../../styles/theme';
+import { Briefing } from './Briefing';
+import { DataUseSheet } from './DataUseSheet';
+import { IdentityStep } from './IdentityStep';
+import { MicrophoneTest } from './MicrophoneTest';
+
+export function EntryForm({ link, onBack, onStart }) {
+  const [opened, open] = useState(null);
+  const [identity, setIdentity] = useState(null);
+  const microphone = useMicrophoneCheck(Boolean(link.kinds.spoken));
+  const scrollRef = useRef(null);
+  const emailRef = useRef(null);
+  const needsIdentity = link.isVerified && !identity;
+  const schema = entrySchema(link);
+
+  async function goOn(values, { setStatus }) {
+    setStatus(null);
+    if (needsIdentity) return open('identity');
+    if (await microphone.findsNewProblem()) return scrollRef.current.scrollTo({ y: 0 });
+    return onStart({ ...schema.cast(values), ...identity }).catch(setStatus);
+  }
+
+  const form = useFormik({
+    initialValues: { name: link.name ?? '', email: '' },
+    validationSchema: schema,
+    onSubmit: goOn,
+  });
+
+  // On a small phone the fields lie below the fold, where their errors would go unseen.
+  const refusedTries = form.isValid ? 0 : form.submitCount;
+  useEffect(() => {
+    if (refusedTries) scrollRef.current.scrollToEnd();
+  }, [refusedTries]);
+
+  const close = () => open(null);
+
+  function keepIdentity(result) {
+    setIdentity(result);
+    close();
+  }
+
+  function endMicrophoneTest() {
+    microphone.lookAgain();
+    close();
+  }
+
+  if (opened === 'identity') {
+    return <IdentityStep employerName={link.employerName} onBack={close} onDone={keepIdentity} />;
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={form.status} />
+      <Button
+        label={needsIdentity ? 'Next: face check' : `Start · ${link.timeLimitMin} min`}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <Row wrap center style={styles.smallPrint}>
+        <Text variant="caption">No account needed.</Text>
+        <LinkButton label="How your data is used" onPress={() => open('dataUse')} />
+      </Row>
+    </>
+  );
+
+  return (
+    <FormikProvider value={form}>
+      <Screen header={<TopBar onBack={onBack} />} footer={footer} scrollRef={scrollRef}>
+        {microphone.problem && <Notice tinted icon={mdiMicrophoneOff} {...microphone.problem} />}
+        <Briefing link={link} identity={identity?.identity} onOpen={open} />
+        <FormField
+          name="name"
+          label="Your name"
+          kind="name"
+          enterKeyHint={link.isShared ? 'next' : 'done'}
+          onSubmitEditing={() => emailRef.current?.focus()}
+        />
+        {link.isShared && (
+          <FormField ref={emailRef} name="email" label="E-mail" kind="email" enterKeyHint="done" />
+        )}
+      </Screen>
+      {opened === 'dataUse' && <DataUseSheet link={link} onClose={close} />}
+      {opened === 'microphone' && <MicrophoneTest onClose={endMicrophoneTest} />}
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  smallPrint: { gap: 0, marginVertical: -space.gap },
+});

@@ -1,0 +1,34 @@
+const SLOW_AFTER_MS = 2500;
+
+/** Makes an attempt's calls, and reads from every reply the time, the receipt and how the connection is. */
+export function createServerLine({ token, key, call, timers, countdown, state, update, onReceipt }) {
+  let latestMs = 0;
+
+  function hear(reply, askedAt) {
+    const isLatest = Date.parse(reply.serverTime) >= latestMs;
+    if (isLatest) {
+      latestMs = Date.parse(reply.serverTime);
+      countdown.correct(reply, askedAt);
+      update({ deadline: reply.deadline });
+    }
+    if (reply.receipt && (isLatest || !state().receipt)) onReceipt(reply.receipt);
+    update({ fault: null, isSlow: false });
+  }
+
+  return async function ask(action, input, file) {
+    const [askedAt, heardBefore] = [timers.steadyNow(), latestMs];
+    // A call that a later one has overtaken says nothing about the connection.
+    const report = (change) => latestMs === heardBefore && update(change);
+    const slow = file ? null : timers.setTimeout(() => report({ isSlow: true }), SLOW_AFTER_MS);
+    try {
+      const reply = await call({ action, token, key, ...input }, file);
+      if (!state().isClosed) hear(reply, askedAt);
+      return reply;
+    } catch (error) {
+      if (error.isRetryable) report({ fault: error });
+      throw error;
+    } finally {
+      timers.clearTimeout(slow);
+    }
+  };
+}
