@@ -1,4 +1,51 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { isFuture } from 'date-fns/isFuture';
+import { InvitationList } from '../../components/InvitationList';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { StageHistory } from '../../components/StageHistory';
 import { TopBar } from '../../components/TopBar';
+import { isOpenInvitation } from '../../domain/invitations';
+import { useGo } from '../../hooks/useGo';
+import { useInvitationActions } from '../../hooks/useInvitationActions';
+import { useTimeline } from '../../hooks/useOwnApplications';
+import { eventsOf } from './events';
+import { SentFiles } from './SentFiles';
+import { Standing } from './Standing';
 
-export const ApplicationTimeline = () => <Screen header={<TopBar />} />;
+const isComing = ({ status, startsAt, durationMin }) =>
+  status === 'scheduled' && isFuture(addMinutes(startsAt, durationMin));
+
+function UpNext({ application }) {
+  const actions = useInvitationActions();
+  const invitations = application.invitations.filter(isOpenInvitation);
+  const slots = application.slots.filter(isComing);
+  if (invitations.length + slots.length === 0) return null;
+  return (
+    <Section title="Up next">
+      <InvitationList invitations={invitations} slots={slots} actions={actions} />
+    </Section>
+  );
+}
+
+export function ApplicationTimeline({ route }) {
+  const go = useGo();
+  const query = useTimeline(route.params.applicationId);
+  return (
+    <Screen header={<TopBar title="Application" onBack={go.back} />}>
+      <Loaded query={query} noun="this application">
+        {(application) => (
+          <>
+            <Standing application={application} />
+            <UpNext application={application} />
+            <Section title="Timeline">
+              <StageHistory entries={eventsOf(application)} />
+            </Section>
+            <SentFiles application={application} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

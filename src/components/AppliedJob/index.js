@@ -1,0 +1,18 @@
+import { mdiBriefcaseOffOutline } from '@mdi/js';
+import { initialsOf } from '../../utils/words';
+import { Disc } from '../Disc';
+import { ListRow } from '../ListRow';
+
+/** The job of a candidate's application, which has none once the recruiter has left. */
+export function AppliedJob({ application: { jobId, jobTitle, employerName }, onPress }) {
+  return jobId ? (
+    <ListRow
+      leading={<Disc plain text={initialsOf(employerName)} />}
+      title={jobTitle}
+      subtitle={employerName}
+      onPress={onPress}
+    />
+  ) : (
+    <ListRow leading={<Disc plain icon={mdiBriefcaseOffOutline} />} title="Job no longer available" />
+  );
+}

@@ -1,0 +1,70 @@
+import { mdiAlertCircle, mdiCloudUpload } from '@mdi/js';
+import { useState } from 'react';
+import { describeUpload } from '../../domain/uploads';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Column } from '../Column';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { ListBlock } from '../ListBlock';
+import { ListRow } from '../ListRow';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+/** A Badge's props for an entry of the upload queue. */
+export const uploadBadge = ({ isRefused }) =>
+  isRefused
+    ? { label: 'Not sent', tone: 'bad', icon: mdiAlertCircle }
+    : { label: 'Uploading…', tone: 'info', icon: mdiCloudUpload };
+
+function adviceFor(entries) {
+  if (entries.some(({ isStored, value }) => !isStored || value.recording?.isKept === false)) {
+    return 'This device has no room for a copy. Keep Foothold open until everything has arrived.';
+  }
+  const isHeldUp = entries.some(({ error, isRefused }) => error && !isRefused);
+  return isHeldUp && 'Safe on this device. Sending carries on by itself when the connection is back.';
+}
+
+/** Entries of useUploads' queue, with the way out of a refusal. It draws nothing when there are none. */
+export function WaitingUploads({ uploads, only = () => true }) {
+  const [doomed, setDoomed] = useState(null);
+  const entries = uploads.entries.filter(({ value }) => only(value));
+  if (!entries.length) return null;
+  const advice = adviceFor(entries);
+
+  function discard() {
+    uploads.discard(doomed);
+    setDoomed(null);
+  }
+
+  return (
+    <>
+      <ListBlock>
+        {entries.map((entry) => (
+          <Column key={entry.id} gap="sm">
+            <ListRow {...describeUpload(entry.value)} trailing={<Badge {...uploadBadge(entry)} />} />
+            {entry.isRefused && (
+              <>
+                <Text role="alert">{entry.error.message}</Text>
+                <Row wrap>
+                  <Button compact grow kind="second" label="Retry" onPress={uploads.retryRefused} />
+                  <Button compact grow kind="raised" label="Discard" onPress={() => setDoomed(entry)} />
+                </Row>
+              </>
+            )}
+          </Column>
+        ))}
+        {advice && <Text variant="caption">{advice}</Text>}
+      </ListBlock>
+      {doomed && (
+        <ConfirmSheet
+          title="Discard this?"
+          message={`“${describeUpload(doomed.value).title}” will be removed from this device without being sent.`}
+          confirmLabel="Discard for good"
+          cancelLabel="Keep it"
+          onConfirm={discard}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </>
+  );
+}

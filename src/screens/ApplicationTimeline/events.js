@@ -1,0 +1,30 @@
+import { mdiCalendarCheck, mdiCalendarClock, mdiCalendarRemove, mdiCheck, mdiEmailOutline } from '@mdi/js';
+import { wasLate } from '../../domain/invitations';
+import { dotted } from '../../utils/dotted';
+
+const WORDS = {
+  interview: { invited: 'Video interview requested', submitted: 'Video interview submitted' },
+  assessment: { invited: 'Invited to an assessment', submitted: 'Assessment submitted' },
+};
+const ENDINGS = { withdrawn: 'Withdrawn', closed: 'Closed' };
+const SLOTS = {
+  scheduled: { title: 'Interview booked', icon: mdiCalendarClock },
+  done: { title: 'Interview held', icon: mdiCalendarCheck },
+  cancelled: { title: 'Interview cancelled', icon: mdiCalendarRemove },
+};
+
+function invitationEvents(invitation) {
+  const { kind, title, state, invitedAt, submittedAt } = invitation;
+  const { invited, submitted } = WORDS[kind];
+  return [
+    { title: invited, icon: mdiEmailOutline, at: invitedAt, detail: dotted(title, ENDINGS[state]) },
+    { title: submitted, icon: mdiCheck, at: submittedAt, detail: dotted(title, wasLate(invitation) && 'Marked late') },
+  ].filter(({ at }) => at);
+}
+
+/** StageHistory's entries for all that has happened to an application, or is booked. */
+export const eventsOf = ({ history, invitations, slots }) => [
+  ...history.map((entry, place) => (place === 0 ? { ...entry, title: 'Applied' } : entry)),
+  ...invitations.flatMap(invitationEvents),
+  ...slots.map(({ status, startsAt, place }) => ({ ...SLOTS[status], at: startsAt, detail: place })),
+];

@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Ring } from '../../components/Ring';
+import { Text } from '../../components/Text';
+import { THINK_SEC, thinkingSecLeft } from '../../domain/interviewTakes';
+import { colors, radius } from '../../styles/theme';
+
+// With no thinking time left, there is still a moment to look at the camera.
+const COUNT_IN_SEC = 3;
+const TICK_MS = 200;
+
+/** Counts down what is left of the question's thinking time, which starts when this first appears. */
+export function Countdown({ question, onZero }) {
+  const [fromSec] = useState(() => Math.max(thinkingSecLeft(question, Date.now()), COUNT_IN_SEC));
+  const [leftSec, setLeftSec] = useState(Math.ceil(fromSec));
+  const show = useEffectEvent(question.show);
+  const reachZero = useEffectEvent(onZero);
+
+  useEffect(() => {
+    show();
+    const endsAt = performance.now() + fromSec * 1000;
+    const timer = setInterval(() => {
+      const left = Math.ceil((endsAt - performance.now()) / 1000);
+      return left > 0 ? setLeftSec(left) : reachZero();
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  }, [fromSec]);
+
+  const isThinking = fromSec > COUNT_IN_SEC;
+  return (
+    <View accessible role="timer" style={styles.dial}>
+      <Ring size={148} share={leftSec / (isThinking ? THINK_SEC : COUNT_IN_SEC)}>
+        <Text variant="hero">{leftSec}</Text>
+        <Text variant="caption" tone="text">
+          {isThinking ? 's to think' : 'Get ready'}
+        </Text>
+      </Ring>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { borderRadius: radius.pill, backgroundColor: colors.scrim },
+});
