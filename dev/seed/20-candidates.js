@@ -30,16 +30,21 @@ function resumeOf({ name, profile, degree, roles }) {
   ]);
 }
 
-const accountOf = ({ name }) => ensureAccount({ ...logins.candidate, name, email: `${slugOf(name)}@example.test` });
+const accountOf = ({ name }) =>
+  ensureAccount({ ...logins.candidate, name, email: `${slugOf(name)}@example.test` });
 
 /** The sample candidates, signed in, with the `candidate` login first. */
 export const seededCandidates = ({ candidate }) =>
-  Promise.all(people.map(async (person, place) => ({ ...person, ...(place ? await accountOf(person) : candidate) })));
+  Promise.all(
+    people.map(async (person, place) => ({ ...person, ...(place ? await accountOf(person) : candidate) })),
+  );
 
 async function furnish(person) {
   const saved = await must(person.client.from('candidate_profiles').select().single());
-  if (!saved.headline) await fillProfile(person, { ...person.profile, skills: uniqueSkills(person.profile.skills) });
-  if (!saved.resume_key) await giveResume(person, { bytes: await resumeOf(person), name: `${slugOf(person.name)}.pdf` });
+  if (!saved.headline)
+    await fillProfile(person, { ...person.profile, skills: uniqueSkills(person.profile.skills) });
+  if (!saved.resume_key)
+    await giveResume(person, { bytes: await resumeOf(person), name: `${slugOf(person.name)}.pdf` });
   if (!saved.intro_video_key) await giveIntro(person);
 }
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { DOCUMENT_TYPES } from '../../supabase/functions/_shared/rules/documents.js';
-import { newCandidate } from './accounts.js';
+import { newCandidate, newRecruiter } from './accounts.js';
 import { must } from './calls.js';
 import { sql } from './database.js';
 import { pdfOf, resumeLines } from './documents.js';
+import { newJob } from './jobs.js';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 const QUESTIONS = [
@@ -100,4 +101,11 @@ export async function answerInterview(candidate, requestId, video) {
     if (!hasArrived) await answerQuestion(candidate, requestId, index, video);
   }
   await must(candidate.client.rpc('submit_interview', { p_request_id: requestId }));
+}
+
+/** A recruiter's open job, and a candidate who has applied to it. */
+export async function newApplication(applicantFields) {
+  const [recruiter, candidate] = await Promise.all([newRecruiter(), newApplicant(applicantFields)]);
+  const job = await newJob(recruiter);
+  return { recruiter, candidate, job, application: await applyTo(candidate, job.id) };
 }

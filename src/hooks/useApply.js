@@ -12,7 +12,8 @@ export function useApply(job) {
   const toast = useToast();
   const uploads = useUploads();
   const profile = useProfile().data;
-  const recordIntro = () => go.to('IntroRecorder', { jobId: job.id, title: job.title, employerName: job.employerName });
+  const recordIntro = () =>
+    go.to('IntroRecorder', { jobId: job.id, title: job.title, employerName: job.employerName });
   const { mutate, data, error, isPending } = useMutation({
     mutationFn: () => applyToJob(job.id),
     onSuccess: () => toast('Application sent'),

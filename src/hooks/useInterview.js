@@ -47,12 +47,16 @@ export function useInterview(requestId) {
   const uploads = useUploads();
   const { interviewLog } = uploads;
   const log = useSyncExternalStore(interviewLog.subscribe, interviewLog.getSnapshot);
-  const query = useRead({ queryKey: ['own-interview', requestId], queryFn: () => readOwnInterview(requestId) });
+  const query = useRead({
+    queryKey: ['own-interview', requestId],
+    queryFn: () => readOwnInterview(requestId),
+  });
   const { data, error } = query;
 
   const isWithdrawn = data?.state === 'withdrawn' || error?.status === 404;
   const isSending = uploads.entries.some(({ value }) => value.requestId === requestId);
-  const hasSpentNotes = (isWithdrawn || data?.state === 'submitted') && !isSending && Boolean(log?.[requestId]);
+  const hasSpentNotes =
+    (isWithdrawn || data?.state === 'submitted') && !isSending && Boolean(log?.[requestId]);
   useEffect(() => {
     if (hasSpentNotes) interviewLog.forget(requestId);
   }, [hasSpentNotes, interviewLog, requestId]);

@@ -10,7 +10,10 @@ async function ask() {
 }
 
 async function isAllowed() {
-  const both = await Promise.all([Camera.getCameraPermissionsAsync(), Camera.getMicrophonePermissionsAsync()]);
+  const both = await Promise.all([
+    Camera.getCameraPermissionsAsync(),
+    Camera.getMicrophonePermissionsAsync(),
+  ]);
   return both.every(({ granted }) => granted);
 }
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { randomId } from '../lib/crypto';
 import { callSql, dataOf, supabase } from './client';
 import { removeUnusedFile, uploadFile } from './files';
 
@@ -10,7 +10,7 @@ export const saveProfile = (userId, columns) =>
   dataOf(profiles().update(columns).eq('user_id', userId).select().single());
 
 export async function saveResume(userId, { name, extension, mimeType, bytes }) {
-  const key = `${userId}/${randomUUID()}.${extension}`;
+  const key = `${userId}/${randomId()}.${extension}`;
   await uploadFile('resumes', key, bytes, mimeType);
   const { unusedKey } = await callSql('save_resume', { p_key: key, p_name: name });
   await removeUnusedFile('resumes', unusedKey);

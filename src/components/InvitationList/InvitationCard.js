@@ -34,7 +34,11 @@ export function InvitationCard({ invitation, submission, onOpen }) {
   const label = submission ? 'View' : nextStep;
   return (
     <Block>
-      <ListRow leading={<Disc icon={icon} />} title={title} subtitle={dotted(invitation.employerName, extent)} />
+      <ListRow
+        leading={<Disc icon={icon} />}
+        title={title}
+        subtitle={dotted(invitation.employerName, extent)}
+      />
       <Row spread wrap>
         <Badge {...(submission ? uploadBadge(submission) : dueBadge(invitation.dueAt))} />
         <Button compact kind={buttonKind} label={label} spokenLabel={`${label}: ${title}`} onPress={onOpen} />

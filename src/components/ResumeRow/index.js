@@ -18,7 +18,12 @@ export function ResumeRow({ resume, subtitle, opening }) {
   );
   return (
     <>
-      <ListRow leading={<Disc icon={mdiFileDocument} />} title={resume.name} subtitle={subtitle} action={action} />
+      <ListRow
+        leading={<Disc icon={mdiFileDocument} />}
+        title={resume.name}
+        subtitle={subtitle}
+        action={action}
+      />
       <ErrorNotice error={opening.error} />
     </>
   );

@@ -22,7 +22,11 @@ const PROBLEMS = {
 };
 
 /** The picture of useVideoRecorder's camera, with `children` over its middle. `badge` holds a Badge's props. */
-export function Viewfinder({ recorder: { camera, settings, isRecording, seconds, maxSec }, badge, children }) {
+export function Viewfinder({
+  recorder: { camera, settings, isRecording, seconds, maxSec },
+  badge,
+  children,
+}) {
   const problem = PROBLEMS[camera.status];
   return (
     <View style={styles.frame}>

@@ -28,7 +28,9 @@ export function Standing({ application }) {
       <Row>
         <StageBadge stage={stage} />
       </Row>
-      <Text>{jobId ? MEANINGS[stage] : 'The employer has left Foothold, so this will not change again.'}</Text>
+      <Text>
+        {jobId ? MEANINGS[stage] : 'The employer has left Foothold, so this will not change again.'}
+      </Text>
       {step > 0 && <StepBar noun="Stage" step={step} of={FORWARD_STAGES.length} />}
     </Block>
   );

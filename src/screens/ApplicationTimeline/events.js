@@ -18,7 +18,12 @@ function invitationEvents(invitation) {
   const { invited, submitted } = WORDS[kind];
   return [
     { title: invited, icon: mdiEmailOutline, at: invitedAt, detail: dotted(title, ENDINGS[state]) },
-    { title: submitted, icon: mdiCheck, at: submittedAt, detail: dotted(title, wasLate(invitation) && 'Marked late') },
+    {
+      title: submitted,
+      icon: mdiCheck,
+      at: submittedAt,
+      detail: dotted(title, wasLate(invitation) && 'Marked late'),
+    },
   ].filter(({ at }) => at);
 }
 

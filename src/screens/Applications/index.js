@@ -14,7 +14,10 @@ import { useGo } from '../../hooks/useGo';
 import { useOwnApplications } from '../../hooks/useOwnApplications';
 import { formatDay } from '../../utils/time';
 
-const FILTERS = [{ value: undefined, label: 'All' }, ...STAGES.map((stage) => ({ value: stage, label: stage }))];
+const FILTERS = [
+  { value: undefined, label: 'All' },
+  ...STAGES.map((stage) => ({ value: stage, label: stage })),
+];
 
 const isApplication = ({ kind }) => kind === 'application';
 

@@ -25,7 +25,9 @@ export function CandidateDashboard() {
   const uploads = useUploads();
   const actions = useInvitationActions();
   return (
-    <Screen header={<TopBar action={{ icon: mdiCog, label: 'Settings', onPress: () => go.to('Settings') }} />}>
+    <Screen
+      header={<TopBar action={{ icon: mdiCog, label: 'Settings', onPress: () => go.to('Settings') }} />}
+    >
       <Text variant="title">{`Hello, ${firstNameOf(name)}`}</Text>
       <Loaded query={query} noun="your dashboard">
         {({ counts, invitations, slots }) => (

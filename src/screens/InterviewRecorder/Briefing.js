@@ -30,7 +30,8 @@ const RULES = [
   {
     icon: mdiCloudCheck,
     title: 'Works offline from here',
-    subtitle: 'Answers wait on this device and upload when they can. Any that come late are accepted, and marked.',
+    subtitle:
+      'Answers wait on this device and upload when they can. Any that come late are accepted, and marked.',
   },
   { icon: mdiAccountCheck, title: 'A person decides', subtitle: VIDEO_ANALYSIS_NOTICE },
 ];

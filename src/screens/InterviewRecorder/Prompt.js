@@ -6,7 +6,12 @@ import { space } from '../../styles/theme';
 const LONG_PROMPT_CHARS = 160;
 
 export const Prompt = ({ text }) => (
-  <Text variant={text.length > LONG_PROMPT_CHARS ? 'value' : 'heading'} center aria-live="polite" style={styles.prompt}>
+  <Text
+    variant={text.length > LONG_PROMPT_CHARS ? 'value' : 'heading'}
+    center
+    aria-live="polite"
+    style={styles.prompt}
+  >
     {text}
   </Text>
 );

@@ -18,7 +18,10 @@ export function Summary({ header, interview, doneButton }) {
   const uploads = useUploads();
   const { id, isSubmitting, employerName, questions, submit } = interview;
   return (
-    <Screen header={header} footer={isSubmitting ? doneButton : <Button label="Submit interview" onPress={submit} />}>
+    <Screen
+      header={header}
+      footer={isSubmitting ? doneButton : <Button label="Submit interview" onPress={submit} />}
+    >
       <Text variant="title" center>
         {isSubmitting ? 'On its way' : 'Ready to submit'}
       </Text>

@@ -40,7 +40,9 @@ export function Take({ header, question, sending, onOver }) {
     <Screen header={header} footer={footer}>
       <Prompt text={isShown ? question.prompt : 'Your question appears when the camera is ready.'} />
       <Viewfinder recorder={recorder} badge={sending && badgeFor(sending)}>
-        {recorder.isReady && !recorder.isRecording && <Countdown question={question} onZero={recorder.start} />}
+        {recorder.isReady && !recorder.isRecording && (
+          <Countdown question={question} onZero={recorder.start} />
+        )}
       </Viewfinder>
       {guard.question && (
         <ConfirmSheet

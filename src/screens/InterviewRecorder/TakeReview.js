@@ -13,7 +13,8 @@ import { Prompt } from './Prompt';
 
 function NoTake({ header, question, onRetake }) {
   const left = takesLeft(question);
-  const cause = question.finished > 0 ? 'Your earlier take is not on this device.' : 'Your take was interrupted.';
+  const cause =
+    question.finished > 0 ? 'Your earlier take is not on this device.' : 'Your take was interrupted.';
   const footer = left ? (
     <Button label="Record again" onPress={onRetake} />
   ) : (

@@ -51,5 +51,9 @@ export function InterviewRecorder({ route }) {
   const question = interview.questions.find(({ isDone }) => !isDone);
   if (!question) return <Summary header={header} interview={interview} doneButton={doneButton} />;
   const page = { header, interview, question };
-  return hasBegun ? <Question key={question.index} {...page} /> : <Briefing {...page} onBegin={() => setBegun(true)} />;
+  return hasBegun ? (
+    <Question key={question.index} {...page} />
+  ) : (
+    <Briefing {...page} onBegin={() => setBegun(true)} />
+  );
 }

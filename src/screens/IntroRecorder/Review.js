@@ -26,9 +26,17 @@ export function Review({ header, take, job, onRetake, onSaved }) {
       <Text variant="question" center>
         Happy with it?
       </Text>
-      <Text variant="caption" center>{`${formatSeconds(take.durationSec)} · Nobody sees it until you apply`}</Text>
+      <Text
+        variant="caption"
+        center
+      >{`${formatSeconds(take.durationSec)} · Nobody sees it until you apply`}</Text>
       {take.wasCut && (
-        <Notice tinted icon={mdiAlertCircle} title="The recording was cut short" message="Check how it ends." />
+        <Notice
+          tinted
+          icon={mdiAlertCircle}
+          title="The recording was cut short"
+          message="Check how it ends."
+        />
       )}
       <VideoPlayer grow label="Your new intro video" source={{ url: take.uri }} />
     </Screen>

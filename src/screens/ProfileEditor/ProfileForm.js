@@ -5,9 +5,9 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormField } from '../../components/FormField';
+import { FormSkills } from '../../components/FormSkills';
 import { Labelled } from '../../components/Labelled';
 import { Screen } from '../../components/Screen';
-import { SkillsInput } from '../../components/SkillsInput';
 import { useToast } from '../../context/ToastContext';
 import { EDUCATION_OPTIONS } from '../../data/education';
 import { MAX_PROFILE_SKILLS, profileSchema, profileValues } from '../../domain/profileForm';
@@ -57,14 +57,7 @@ export function ProfileForm({ header, profile, draft: { stored, keep, discard } 
             onChange={(level) => setFieldValue('education_level', level)}
           />
         </Labelled>
-        <SkillsInput
-          label="Skills"
-          hint="Jobs that ask for these are marked when you search."
-          max={MAX_PROFILE_SKILLS}
-          value={values.skills}
-          error={form.errors.skills}
-          onChange={(skills) => setFieldValue('skills', skills)}
-        />
+        <FormSkills hint="Your skills are marked on the jobs that ask for them." max={MAX_PROFILE_SKILLS} />
         {guard.question && (
           <ConfirmSheet
             title="Discard your changes?"

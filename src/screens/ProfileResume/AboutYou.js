@@ -13,10 +13,18 @@ import { countOf } from '../../utils/words';
 
 const NOT_GIVEN = 'None added';
 
-export function AboutYou({ profile: { experience_years: years, education_level: education, location, skills } }) {
+export function AboutYou({
+  profile: { experience_years: years, education_level: education, location, skills },
+}) {
   const go = useGo();
   const edit = (
-    <Chip label="Edit" spokenLabel="Edit profile" tone="info" icon={mdiPencil} onPress={() => go.to('ProfileEditor')} />
+    <Chip
+      label="Edit"
+      spokenLabel="Edit profile"
+      tone="info"
+      icon={mdiPencil}
+      onPress={() => go.to('ProfileEditor')}
+    />
   );
   return (
     <Section title="About you" aside={edit}>

@@ -31,7 +31,15 @@ export function IntroVideo({ profile }) {
           <ListRow
             title={formatSeconds(queued?.durationSec ?? durationSec)}
             subtitle={queued ? 'New recording' : `Recorded ${formatDay(savedAt)}`}
-            action={<Button compact kind="raised" label="Replace" spokenLabel="Replace intro video" onPress={record} />}
+            action={
+              <Button
+                compact
+                kind="raised"
+                label="Replace"
+                spokenLabel="Replace intro video"
+                onPress={record}
+              />
+            }
           />
         </Block>
       ) : (

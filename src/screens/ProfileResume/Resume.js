@@ -37,12 +37,24 @@ export function Resume({ profile }) {
               disabled={isPending}
               onPress={() => go.to('ResumeFeedback', feedback ? undefined : { start: '1' })}
             />
-            <Button compact grow kind="raised" label="Replace" spokenLabel="Replace resume" busy={isPending} onPress={upload} />
+            <Button
+              compact
+              grow
+              kind="raised"
+              label="Replace"
+              spokenLabel="Replace resume"
+              busy={isPending}
+              onPress={upload}
+            />
           </Row>
         </Block>
       ) : (
         <Block>
-          <ListRow leading={<Disc icon={mdiFileUpload} />} title="No resume yet" subtitle="PDF or DOCX, up to 5 MB" />
+          <ListRow
+            leading={<Disc icon={mdiFileUpload} />}
+            title="No resume yet"
+            subtitle="PDF or DOCX, up to 5 MB"
+          />
           <Button compact label="Upload resume" busy={isPending} onPress={upload} />
         </Block>
       )}

@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { AppError } from '../../domain/errors';
 import { findUpload, uploadId } from '../../domain/uploads';
 import { watchConnection } from '../../lib/connection';
+import { randomId } from '../../lib/crypto';
 import { deviceStore } from '../../lib/deviceStore';
 import { fileStore } from '../../lib/fileStore';
 import { watchForeground } from '../../lib/foreground';
@@ -11,7 +11,7 @@ import { createInterviewLog } from './interviewLog';
 
 /** Moves a fresh take to where it outlives a restart. The result is an upload's `recording`. */
 async function keepTake({ uri, extension, ...take }) {
-  const name = `${randomUUID()}.${extension}`;
+  const name = `${randomId()}.${extension}`;
   return { ...take, name, isKept: await fileStore.keep(name, uri) };
 }
 
