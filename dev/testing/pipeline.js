@@ -1,5 +1,8 @@
+import { startOfToday } from 'date-fns/startOfToday';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { FORWARD_STAGES } from '../../supabase/functions/_shared/rules/stages.js';
-import { invoke } from './calls.js';
+import { invoke, must } from './calls.js';
+import { applyTo, newApplicant } from './candidates.js';
 import { sql } from './database.js';
 
 export const stageOf = async (applicationId) =>
@@ -28,3 +31,23 @@ export async function advanceTo(recruiter, applicationId, stage, { questions, du
 export const sendAssessment = async (recruiter, applicationId, assessmentId) =>
   (await invoke(recruiter.client, 'pipeline', { action: 'sendAssessment', applicationId, assessmentId }))
     .invite;
+
+/** A new candidate who has applied to `job`, with their `applicationId`. `fields` are newApplicant's. */
+export async function applicantFor(job, fields) {
+  const candidate = await newApplicant({ resume: false, ...fields });
+  return { ...candidate, applicationId: (await applyTo(candidate, job.id)).id };
+}
+
+export const readDashboard = (recruiter, dayStart = startOfToday(), dayEnd = startOfTomorrow()) =>
+  must(recruiter.client.rpc('recruiter_dashboard', { p_day_start: dayStart, p_day_end: dayEnd }));
+
+export const readPool = (recruiter, filters = {}, after = null) =>
+  must(recruiter.client.rpc('candidate_pool', { p_filters: filters, p_after: after }));
+
+export const readApplicant = (recruiter, applicationId) =>
+  must(recruiter.client.rpc('read_applicant', { p_application_id: applicationId }));
+
+export async function rankPool(recruiter, filters, after = null) {
+  const { next } = await invoke(recruiter.client, 'ranking', { action: 'rank', filters, after });
+  if (next) await rankPool(recruiter, filters, next);
+}

@@ -1,20 +1,13 @@
-create table private.job_interview_questions (
-  job_id uuid primary key references public.jobs on delete cascade,
-  questions text[] not null
-);
-alter table private.job_interview_questions enable row level security;
-
 -- The questions last asked for this job, or three to start from.
 create function private.interview_questions_for(p_job_id uuid) returns text[]
 language sql stable set search_path = '' as $$
-  select coalesce(remembered.questions, array[
+  select coalesce(nullif(job.interview_questions, '{}'), array[
     format('What draws you to the %s role?', job.title),
     format('Tell us about a piece of work %s. What did you do, and what came of it?',
       coalesce('that called for ' || job.skills[1], 'that you are proud of')),
     'Describe a time you disagreed with a colleague. How did you settle it?'
   ])
-  from public.jobs job left join private.job_interview_questions remembered on remembered.job_id = job.id
-  where job.id = p_job_id
+  from public.jobs job where job.id = p_job_id
 $$;
 
 -- One stage forward, one back, or to Rejected. Back from Rejected is the stage before it.
@@ -33,19 +26,25 @@ begin
   ), 'Pending')];
 end $$;
 
-create function private.lock_applicant(p_recruiter_id uuid, p_application_id uuid) returns public.applications
-language plpgsql set search_path = '' as $$
+create function private.require_applicant(p_recruiter_id uuid, p_application_id uuid) returns public.applications
+language plpgsql stable set search_path = '' as $$
 declare
   application public.applications;
 begin
   select * into application from public.applications
   where id = p_application_id and recruiter_id = p_recruiter_id and job_id is not null
-    and exists (select from public.users where users.id = candidate_id and deletion_requested_at is null)
-  for no key update;
+    and exists (select from public.users where users.id = candidate_id and deletion_requested_at is null);
   if not found then
     perform private.refuse(404, 'not_found', 'This applicant is no longer available.');
   end if;
   return application;
+end $$;
+
+create function private.lock_applicant(p_recruiter_id uuid, p_application_id uuid) returns public.applications
+language plpgsql set search_path = '' as $$
+begin
+  perform from public.applications where id = p_application_id and recruiter_id = p_recruiter_id for no key update;
+  return private.require_applicant(p_recruiter_id, p_application_id);
 end $$;
 
 -- Someone who has already sent an interview is asked for another only when new questions are given.
@@ -72,8 +71,8 @@ begin
   end if;
 
   if request.questions = p_questions then
-    insert into private.job_interview_questions values (p_application.job_id, p_questions)
-    on conflict (job_id) do update set questions = excluded.questions;
+    update public.jobs set interview_questions = p_questions
+    where id = p_application.job_id and interview_questions <> p_questions;
   end if;
   return jsonb_build_object('id', request.id, 'due_at', request.due_at, 'questions', request.questions);
 end $$;

@@ -4,6 +4,8 @@ export const STAGES = [...FORWARD_STAGES, 'Rejected'];
 
 export const INTERVIEW_REQUEST = { maxQuestions: 10, maxQuestionChars: 500, dueInDays: 7 };
 
+const NOT_A_DATE = 'The due date is not a date.';
+
 export function defaultDueDate() {
   const due = new Date();
   due.setDate(due.getDate() + INTERVIEW_REQUEST.dueInDays);
@@ -23,7 +25,8 @@ export function interviewRequestRules({ array, object, string }) {
       .min(1, 'Ask at least one question.')
       .max(maxQuestions, `Ask at most ${maxQuestions} questions.`),
     dueAt: string()
-      .datetime({ allowOffset: true, message: 'The due date is not a date.' })
+      .datetime({ allowOffset: true, message: NOT_A_DATE })
+      .test('exists', NOT_A_DATE, (dueAt) => dueAt === undefined || !Number.isNaN(Date.parse(dueAt)))
       .test('ahead', 'Choose a due date in the future.', (dueAt) => !(Date.parse(dueAt) <= Date.now())),
   });
 }
