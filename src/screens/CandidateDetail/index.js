@@ -1,4 +1,59 @@
+import { mdiDotsVertical } from '@mdi/js';
+import { useState } from 'react';
+import { Empty } from '../../components/Empty';
+import { ReadStatus } from '../../components/ReadStatus';
 import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
 import { TopBar } from '../../components/TopBar';
+import { useApplicant } from '../../hooks/useApplicant';
+import { useGo } from '../../hooks/useGo';
+import { ApplicantActions } from './ApplicantActions';
+import { ApplicantHeading } from './ApplicantHeading';
+import { ContactSheet } from './ContactSheet';
+import { HistoryTab } from './HistoryTab';
+import { ResultsTab } from './ResultsTab';
+import { ResumeTab } from './ResumeTab';
+import { VideosTab } from './VideosTab';
 
-export const CandidateDetail = () => <Screen header={<TopBar />} />;
+const TABS = [
+  { value: 'resume', label: 'Resume', Content: ResumeTab },
+  { value: 'videos', label: 'Videos', Content: VideosTab },
+  { value: 'results', label: 'Results', Content: ResultsTab },
+  { value: 'history', label: 'History', Content: HistoryTab },
+];
+
+export function CandidateDetail({ route, navigation }) {
+  const go = useGo();
+  const query = useApplicant(route.params.applicationId);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const applicant = query.data;
+  const { value: openTab, Content } = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
+  const menu = applicant && { icon: mdiDotsVertical, label: 'More', onPress: () => setMenuOpen(true) };
+  return (
+    <Screen
+      header={<TopBar title="Candidate" onBack={go.back} action={menu} />}
+      footer={applicant && <ApplicantActions applicant={applicant} />}
+    >
+      <ReadStatus query={query} noun="this applicant" />
+      {applicant === null && (
+        <Empty
+          message="This applicant is no longer available."
+          action={{ label: 'See all candidates', onPress: () => go.to('CandidatePool') }}
+        />
+      )}
+      {applicant && (
+        <>
+          <ApplicantHeading applicant={applicant} />
+          <Segments
+            label="About this applicant"
+            options={TABS}
+            value={openTab}
+            onChange={(tab) => navigation.setParams({ tab })}
+          />
+          <Content applicant={applicant} />
+          {isMenuOpen && <ContactSheet applicant={applicant} onClose={() => setMenuOpen(false)} />}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,4 +1,80 @@
+import { mdiMagnify } from '@mdi/js';
+import { Field } from '../../components/Field';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { MAX_SEARCH_CHARS } from '../../domain/poolFilters';
+import { useGo } from '../../hooks/useGo';
+import { usePool, useRankedPool } from '../../hooks/usePool';
+import { useRecruiterJobs } from '../../hooks/useRecruiterJobs';
+import { ApplicantCard } from './ApplicantCard';
+import { PoolFilters } from './PoolFilters';
+import { RankControl } from './RankControl';
+import { usePoolView } from './usePoolView';
 
-export const CandidatePool = () => <Screen header={<TopBar />} />;
+function emptyState({ view, jobs, go }) {
+  const { jobId, ...others } = view.filters;
+  if (Object.values(others).some(Boolean)) {
+    return { message: 'No applicant matches.', action: { label: 'Clear filters', onPress: view.clear } };
+  }
+  if (jobId) {
+    return {
+      message: 'Nobody has applied to this job yet.',
+      action: { label: 'Show all jobs', onPress: view.clear },
+    };
+  }
+  return {
+    message: 'People who apply to your jobs appear here.',
+    action: jobs.data?.length
+      ? { label: 'See your jobs', onPress: () => go.to('RecruiterJobs') }
+      : { label: 'Post a job', onPress: () => go.to('JobEditor') },
+  };
+}
+
+export function CandidatePool() {
+  const go = useGo();
+  const view = usePoolView();
+  const jobs = useRecruiterJobs();
+  const ranking = useRankedPool(view.filters, { enabled: view.wantsRanking });
+  const isRanked = view.wantsRanking && ranking.data !== undefined;
+  const newest = usePool(view.filters, { enabled: !isRanked });
+  const query = isRanked ? ranking : newest;
+  const firstPage = query.data?.pages[0].rows;
+
+  const header = (
+    <>
+      <Field
+        hideLabel
+        label="Name or skill"
+        placeholder="Name or skill"
+        kind="verbatim"
+        enterKeyHint="search"
+        icon={mdiMagnify}
+        maxLength={MAX_SEARCH_CHARS}
+        value={view.typed}
+        onChangeText={view.type}
+      />
+      <PoolFilters filters={view.filters} jobs={jobs} onChange={view.filter} />
+      {firstPage?.length !== 0 && <RankControl view={view} jobs={jobs} ranking={ranking} />}
+    </>
+  );
+  return (
+    <Screen header={<TopBar title="Candidates" />} scroll={false}>
+      <PagedList
+        query={query}
+        noun="applicants"
+        header={header}
+        empty={emptyState({ view, jobs, go })}
+        renderRow={(applicant) => (
+          <ApplicantCard
+            applicant={applicant}
+            showsJob={!view.filters.jobId}
+            showsFit={isRanked}
+            leadingEngine={firstPage[0]?.fit_engine}
+            onPress={() => go.to('CandidateDetail', { applicationId: applicant.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { mdiCheck, mdiFileDocumentOutline } from '@mdi/js';
+import { Badge } from '../../components/Badge';
+import { Block } from '../../components/Block';
+import { Button } from '../../components/Button';
+import { Disc } from '../../components/Disc';
+import { EngineNote } from '../../components/EngineNote';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Fact } from '../../components/Fact';
+import { ListBlock } from '../../components/ListBlock';
+import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { ScoreRing } from '../../components/ScoreRing';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { EDUCATION_LABELS } from '../../data/education';
+import { skillKey, uniqueSkills } from '../../domain/skills';
+import { useOpenResume } from '../../hooks/useOpenResume';
+import { formatExperience } from '../../utils/experience';
+
+const NOT_GIVEN = 'Not given';
+
+function ResumeFile({ fileKey: key, name }) {
+  const opening = useOpenResume();
+  const open = key && (
+    <Button
+      compact
+      kind="second"
+      label="Open"
+      spokenLabel="Open the resume"
+      busy={opening.isPending}
+      onPress={() => opening.mutate({ key, name })}
+    />
+  );
+  return (
+    <>
+      <Block>
+        <ListRow
+          leading={<Disc plain icon={mdiFileDocumentOutline} />}
+          title={key ? name : 'No resume'}
+          subtitle={key ? 'Sent on applying' : 'They applied with their profile and video'}
+          action={open}
+        />
+      </Block>
+      <ErrorNotice error={opening.error} />
+    </>
+  );
+}
+
+function Skills({ skills, jobSkills }) {
+  const wanted = new Set(jobSkills.map(skillKey));
+  const held = uniqueSkills(skills).map((name) => ({ name, isWanted: wanted.has(skillKey(name)) }));
+  const matchCount = held.filter((skill) => skill.isWanted).length;
+  const tally = wanted.size > 0 && <Text variant="small">{`${matchCount} of the job's ${wanted.size}`}</Text>;
+  return (
+    <Section title="Skills" aside={tally}>
+      <Block>
+        <Row wrap>
+          {held
+            .sort((a, b) => b.isWanted - a.isWanted)
+            .map(({ name, isWanted }) => (
+              <Badge key={name} label={name} {...(isWanted && { tone: 'good', icon: mdiCheck })} />
+            ))}
+          {held.length === 0 && <Text tone="muted">None on their profile or in a resume.</Text>}
+        </Row>
+      </Block>
+    </Section>
+  );
+}
+
+export function ResumeTab({ applicant }) {
+  const { education_level: education, fit_score: fitScore } = applicant;
+  return (
+    <>
+      {fitScore !== null && (
+        <Block>
+          <Row gap="gap">
+            <ScoreRing label="Fit" score={fitScore} />
+            <Text grow>{applicant.fit_reason}</Text>
+          </Row>
+          <EngineNote verb="Scored" engine={applicant.fit_engine} />
+        </Block>
+      )}
+      <ResumeFile fileKey={applicant.resume_key} name={applicant.resume_name} />
+      <Skills skills={applicant.skills} jobSkills={applicant.job_skills} />
+      <Section title="Profile">
+        <ListBlock>
+          {applicant.headline ? <Text>{applicant.headline}</Text> : null}
+          <Fact label="Experience" value={formatExperience(applicant.experience_years) ?? NOT_GIVEN} />
+          <Fact label="Education" value={education === 'none' ? NOT_GIVEN : EDUCATION_LABELS[education]} />
+          <Fact label="Location" value={applicant.location || NOT_GIVEN} />
+          <Fact label="E-mail" value={applicant.email} />
+        </ListBlock>
+      </Section>
+    </>
+  );
+}
