@@ -1,3 +1,4 @@
+import { FUNCTION_NAME } from '../_shared/rules/functionName.js';
 import { MAX_ANSWER_CHARS } from '../_shared/rules/guestLimits.js';
 import { QUESTION_LIMITS } from '../_shared/rules/questions.js';
 import { serveActions } from '../_shared/serveActions.js';
@@ -17,9 +18,7 @@ serveActions({
       code: string()
         .required()
         .max(2 * MAX_ANSWER_CHARS),
-      functionName: string()
-        .required()
-        .matches(/^[A-Za-z_$][\w$]*$/),
+      functionName: string().required().matches(FUNCTION_NAME),
       calls: array(string().required()).required().max(QUESTION_LIMITS.testCases),
     }),
     run: async ({ input }) => ({ outcomes: await run(input) }),

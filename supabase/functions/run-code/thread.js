@@ -1,3 +1,6 @@
 import { runProgram } from './runProgram.js';
 
-self.onmessage = async ({ data }) => self.postMessage(await runProgram(data));
+self.onmessage = async ({ data }) => {
+  self.postMessage('started');
+  self.postMessage(await runProgram(data));
+};

@@ -2,7 +2,6 @@ import { Validator } from 'npm:@cfworker/json-schema@5.2.0';
 import { badReply } from './failures.js';
 import { parseReply, postToModel } from './postToModel.js';
 
-const MAX_REPLY_TOKENS = 4096;
 const LONGEST_LENGTH_SENT = 1000;
 
 const GROUND_RULES = [
@@ -21,7 +20,6 @@ export async function askModel(endpoint, { instructions, data, schema }) {
   const request = {
     model: endpoint.model,
     temperature: 0,
-    max_tokens: MAX_REPLY_TOKENS,
     messages: [
       { role: 'system', content: `${instructions}\n\n${GROUND_RULES}\n${JSON.stringify(schema)}` },
       { role: 'user', content: JSON.stringify(data) },

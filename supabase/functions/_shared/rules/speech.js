@@ -30,7 +30,7 @@ export const withoutFillers = (transcript) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-export const countWords = (transcript) =>
+const countWords = (transcript) =>
   transcript.split(/[\s—…]+|\.{3}/).filter((piece) => /[\p{L}\p{N}]/u.test(piece)).length;
 
 export const wordsPerMinute = (transcript, durationSec) =>
