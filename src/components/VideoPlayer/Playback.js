@@ -7,15 +7,15 @@ import { StyleSheet } from 'react-native';
 const FULLSCREEN = { enable: true };
 
 /** Plays one address, from `resumeAtSec` if that is past the start. `onFailed` gets the second it had reached. */
-export function Playback({ url, resumeAtSec, onFailed }) {
+export function Playback({ url, resumeAtSec, autoPlay, onFailed }) {
   const player = useVideoPlayer(url);
-  const secondsToSkip = useRef(resumeAtSec);
+  const isDueToPlay = useRef(autoPlay || resumeAtSec > 0);
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onFailed(player.currentTime || secondsToSkip.current);
-    if (status === 'readyToPlay' && secondsToSkip.current) {
-      player.seekBy(secondsToSkip.current);
+    if (status === 'error') onFailed(player.currentTime || resumeAtSec);
+    if (status === 'readyToPlay' && isDueToPlay.current) {
+      isDueToPlay.current = false;
+      if (resumeAtSec) player.seekBy(resumeAtSec);
       player.play();
-      secondsToSkip.current = 0;
     }
   });
 

@@ -13,7 +13,7 @@ import { Playback } from './Playback';
 const FRESH_LINK_MS = 30_000;
 
 /** `source` comes from useSignedUrl, or is just `{ url }`. With `grow` the player fills the free height. */
-export function VideoPlayer({ label, source: { url, error, isRenewing, renew }, grow }) {
+export function VideoPlayer({ label, source: { url, error, isRenewing, renew }, grow, autoPlay }) {
   const [run, setRun] = useState({ renewedAt: 0, resumeAtSec: 0 });
 
   async function restart(resumeAtSec) {
@@ -43,7 +43,13 @@ export function VideoPlayer({ label, source: { url, error, isRenewing, renew }, 
           <Button compact kind="raised" label="Try again" onPress={() => restart(run.resumeAtSec)} />
         </Column>
       ) : (
-        <Playback key={run.renewedAt} url={url} resumeAtSec={run.resumeAtSec} onFailed={recover} />
+        <Playback
+          key={run.renewedAt}
+          url={url}
+          resumeAtSec={run.resumeAtSec}
+          autoPlay={autoPlay}
+          onFailed={recover}
+        />
       )}
     </View>
   );
