@@ -29,6 +29,7 @@ declare
   assessment constant public.assessments := private.own_assessment(p_id);
 begin
   return private.assessment_outline(assessment) || jsonb_build_object(
+    'job_skills', (select skills from public.jobs where id = assessment.job_id),
     'questions', (select questions from public.question_sets where id = assessment.question_set_id)
   );
 end $$;
@@ -58,6 +59,34 @@ begin
   return job_id;
 end $$;
 
+-- Gives a new key to every version of a question that has the fields of p_match, and rescores.
+create function private.replace_answer_key(p_assessment_id uuid, p_match jsonb, p_correct jsonb) returns integer
+language plpgsql set search_path = '' as $$
+declare
+  set_ids uuid[];
+  attempt_ids uuid[];
+begin
+  with changed as (
+    update public.question_sets target
+    set questions = jsonb_set(target.questions, array[(place - 1)::text, 'correct'], p_correct)
+    from public.question_sets source, jsonb_array_elements(source.questions) with ordinality item (question, place)
+    where source.assessment_id = p_assessment_id and target.id = source.id
+      and question || p_match = question and question -> 'correct' <> p_correct
+    returning target.id
+  )
+  select array_agg(id) into set_ids from changed;
+  if set_ids is null then
+    return 0;
+  end if;
+  -- Running attempts are locked too, so that none closes on the old key meanwhile.
+  select coalesce(array_agg(id) filter (where submitted_at is not null), '{}') into attempt_ids from (
+    select id, submitted_at from public.assessment_attempts
+    where question_set_id = any (set_ids) order by id for no key update
+  ) locked;
+  perform private.rescore_attempts(attempt_ids);
+  return (select count(*) from private.visible_attempts where id = any (attempt_ids));
+end $$;
+
 -- Creates or edits. The app chooses the id, so a call repeated after a lost reply makes nothing twice.
 create function public.save_assessment(
   p_id uuid, p_title text, p_time_limit_min integer, p_mode public.link_mode, p_expires_at timestamptz,
@@ -82,6 +111,9 @@ begin
     perform private.refuse(400, 'bad_closing_time', 'Choose a closing time in the future.');
   end if;
 
+  -- The same words with another key are a correction, not a new question.
+  perform private.replace_answer_key(earlier.id, question - 'correct' - 'points', question -> 'correct')
+  from jsonb_array_elements(checked) question where earlier.id is not null and question ? 'correct';
   set_id := coalesce(
     (select id from public.question_sets where id = earlier.question_set_id and questions = checked),
     gen_random_uuid()
@@ -101,12 +133,11 @@ begin
   return public.read_assessment(p_id);
 end $$;
 
--- Cut to milliseconds, so that the app can send the same closing time back with an edit.
 create function public.close_assessment(p_id uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
   perform private.own_assessment(p_id);
-  update public.assessments set expires_at = least(expires_at, date_trunc('milliseconds', now())) where id = p_id;
+  update public.assessments set expires_at = least(expires_at, now()) where id = p_id;
 end $$;
 
 create function public.revoke_shared_link(p_id uuid) returns void

@@ -130,28 +130,5 @@ begin
   update public.assessment_invites set revoked_at = coalesce(revoked_at, now()) where id = p_id;
 end $$;
 
-create function public.list_invites(p_assessment_id uuid, p_offset integer default 0, p_limit integer default 20)
-returns jsonb language plpgsql security definer set search_path = '' as $$
-declare
-  assessment constant public.assessments := private.own_assessment(p_assessment_id);
-begin
-  return (
-    with personal as (
-      select * from private.visible_invites where assessment_id = assessment.id and not from_shared_link
-    )
-    select jsonb_build_object(
-      'assessment', private.assessment_outline(assessment),
-      'total', (select count(*) from personal),
-      'rows', (
-        select coalesce(jsonb_agg(page), '[]') from (
-          select * from personal order by created_at desc, lower(coalesce(name, email)), id
-          offset greatest(p_offset, 0) limit least(greatest(p_limit, 0), 100)
-        ) page
-      )
-    )
-  );
-end $$;
-
-grant execute on function
-  public.invite_guests, public.invite_again, public.set_extra_time, public.revoke_invite, public.list_invites
+grant execute on function public.invite_guests, public.invite_again, public.set_extra_time, public.revoke_invite
 to authenticated;

@@ -1,4 +1,6 @@
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { Results } from './Results';
 
-export const AssessmentResults = () => <Screen header={<TopBar />} />;
+// The tab keeps this screen when another assessment opens in it, and no filter or sheet may carry over.
+export const AssessmentResults = ({ route: { params } }) => (
+  <Results key={params.assessmentId} assessmentId={params.assessmentId} />
+);

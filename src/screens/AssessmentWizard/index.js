@@ -1,4 +1,53 @@
+import { ReadStatus } from '../../components/ReadStatus';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import {
+  draftNameFor,
+  newValues,
+  valuesToCopy,
+  valuesToEdit,
+  valuesToReopen,
+  withRole,
+} from '../../domain/assessmentDraft';
+import { newId, useAssessment } from '../../hooks/useAssessments';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import { useGo } from '../../hooks/useGo';
+import { useRecruiterJobs } from '../../hooks/useRecruiterJobs';
+import { WizardForm } from './WizardForm';
 
-export const AssessmentWizard = () => <Screen header={<TopBar />} />;
+export function AssessmentWizard({ route }) {
+  const params = route.params ?? {};
+  const { assessmentId, copyOf, jobId, reopen } = params;
+  const go = useGo();
+  const jobs = useRecruiterJobs();
+  const source = useAssessment(assessmentId ?? copyOf);
+  const draftName = draftNameFor(params);
+  const draft = useFormDraft(draftName);
+  const title = assessmentId ? 'Edit assessment' : 'New assessment';
+
+  if (draft.stored === undefined || (source.isEnabled && !source.data) || (!jobs.data && !jobs.isFetched)) {
+    return (
+      <Screen header={<TopBar title={title} onBack={go.back} />}>
+        <ReadStatus query={source} />
+      </Screen>
+    );
+  }
+
+  function startingValues() {
+    if (assessmentId) return reopen ? valuesToReopen(source.data) : valuesToEdit(source.data);
+    if (copyOf) return valuesToCopy(source.data, newId());
+    const job = jobs.data?.find(({ id }) => id === jobId);
+    return withRole(newValues(newId()), job ?? { title: '' });
+  }
+
+  return (
+    <WizardForm
+      key={draftName}
+      title={title}
+      jobs={jobs}
+      draft={draft}
+      startingValues={startingValues}
+      onPreview={() => go.to('AssessmentPreview', { ...params, from: 'wizard' })}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import addresses from 'email-addresses';
+import { emailField, nameField } from './personFields';
+
+export const MAX_INVITES_AT_ONCE = 500;
+const MAX_LIST_CHARS = 100_000;
+
+const WORD = /[^\s,;|:<>()[\]"“”„«»]+/g;
+const CELL = /\s*["“„][^"“”]*["”“]|[^,;|\t]+/g;
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const BULLET = /^\s*(?:•|(?:[-*–]|\d+[.)])\s)/;
+const BRACKETED_NAME = /^ *\([^()@]*\)/;
+const EDGES = /^[\s:<>()[\]"“”„«»'‘’–—.-]+|[\s:<>([\]"“”„«»'‘’–—-]+$/g;
+const JOINING_WORD = /^(?:and|&|(?:to|cc|bcc):)(?:\s|$)|mailto:/gi;
+const HEADING = /^e-?mail([ _]?address)?$/i;
+// Meant as an address, but not one: "amara.example.com" or "amara at example.com".
+const BROKEN_ADDRESS = /@|^\S+\.(com|org|net|edu|io)$| at \S+\.\w/i;
+
+const email = emailField();
+const personName = nameField();
+
+const cellsIn = (text) =>
+  (text.match(CELL) ?? [])
+    .map((cell) => cell.replace(/\s+/g, ' ').trim().replace(JOINING_WORD, '').replace(EDGES, ''))
+    .map((cell) => (cell.includes('(') ? cell : cell.replace(/\)$/, '')))
+    .filter((cell) => /\p{L}|@/u.test(cell));
+
+/** The name in the cells beside an address, and the cells that were somebody else. */
+function nameAmong(cells, isMailStyle) {
+  const broken = cells.filter((cell) => BROKEN_ADDRESS.test(cell));
+  const words = cells.filter((cell) => !broken.includes(cell));
+  const isSplitName = words.length > 1 && !words[0].includes(' ');
+  // Outlook writes "Okafor, Amara <…>"; a spreadsheet has the first and last names in two columns.
+  if (isSplitName && (!isMailStyle || words.length === 2))
+    return { name: words.slice(0, 2).join(isMailStyle ? ', ' : ' '), strays: broken };
+  if (!isMailStyle) return { name: words[0], strays: broken };
+  return { name: words.at(-1), strays: [...broken, ...words.slice(0, -1)] };
+}
+
+function addressesIn(line) {
+  return [...line.matchAll(WORD)].flatMap(({ 0: word, index: start }) => {
+    const address = word.includes('@') && word.replace(/^['‘]|['’]?[.!?]?$/g, '');
+    if (!address || !email.isValidSync(address) || !addresses.parseOneAddress(address)) return [];
+    const end = start + word.length;
+    const bracketed = BRACKETED_NAME.exec(line.slice(end))?.[0] ?? '';
+    return [{ email: email.cast(address), start, end: end + bracketed.length, bracketed }];
+  });
+}
+
+function readLine(line) {
+  const found = addressesIn(line);
+  const gaps = [...found, {}].map(({ start }, index) => cellsIn(line.slice(found[index - 1]?.end, start)));
+  if (!found.length) {
+    const isNoise = !gaps[0].length || gaps[0].some((cell) => HEADING.test(cell));
+    return { people: [], unread: isNoise ? [] : [line.trim()] };
+  }
+  const isMailStyle = line.includes('<');
+  const namesFollow = !isMailStyle && !gaps[0].length && gaps.slice(1).every((cells) => cells.length);
+  const spare = namesFollow ? gaps.shift() : gaps.pop();
+  // The rest of one person's row is other columns; in a list of several it is somebody without an address.
+  const isRow = found.length === 1 && !isMailStyle;
+  const named = found.map(({ email, bracketed }, index) => ({
+    email,
+    ...nameAmong(gaps[index].length ? gaps[index] : cellsIn(bracketed), !isRow),
+  }));
+  return {
+    people: named.map(({ email, name }) => ({ email, name: personName.isValidSync(name) ? name : null })),
+    unread: [
+      ...named.flatMap(({ strays }) => strays),
+      ...spare.filter((cell) => !isRow || BROKEN_ADDRESS.test(cell)),
+    ],
+  };
+}
+
+/**
+ * The people in a list typed by hand, or pasted from a mail app or a spreadsheet: `{ name, email }`, each once.
+ * `unread` holds the parts with no usable address, and `problem` says why the list cannot be used at all.
+ */
+export function readInviteList(text) {
+  const tooMany = `Invite up to ${MAX_INVITES_AT_ONCE} people at a time.`;
+  if (text.length > MAX_LIST_CHARS)
+    return { people: [], unread: [], problem: `This list is too long. ${tooMany}` };
+  const lines = text
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .split(/[\r\n\u2028]+/)
+    .map((line) => readLine(line.replace(BULLET, '')));
+  const names = new Map();
+  for (const { email, name } of lines.flatMap(({ people }) => people))
+    names.set(email, names.get(email) ?? name);
+  return {
+    people: [...names].map(([email, name]) => ({ name, email })),
+    unread: lines.flatMap(({ unread }) => unread),
+    problem: names.size > MAX_INVITES_AT_ONCE ? `This list has ${names.size} people. ${tooMany}` : null,
+  };
+}

@@ -1,0 +1,96 @@
+import { mdiHistory } from '@mdi/js';
+import { FormikProvider } from 'formik';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { StepBar } from '../../components/StepBar';
+import { Text } from '../../components/Text';
+import { TopBar } from '../../components/TopBar';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { space } from '../../styles/theme';
+import { DeliveryStep } from './DeliveryStep';
+import { QuestionsStep } from './QuestionsStep';
+import { RoleStep } from './RoleStep';
+import { TimeStep } from './TimeStep';
+import { useWizard } from './useWizard';
+
+const STEPS = [
+  { heading: 'What is it for?', Step: RoleStep },
+  { heading: 'What will you ask?', Step: QuestionsStep },
+  { heading: 'How long do they get?', Step: TimeStep },
+  { heading: 'Who can take it?', Step: DeliveryStep },
+];
+
+function finishLabel({ savedExpiresAt, mode }) {
+  if (savedExpiresAt) return 'Save changes';
+  return mode === 'invite' ? 'Create assessment' : 'Create link';
+}
+
+export function WizardForm({ title, jobs, draft, startingValues, onPreview }) {
+  const { form, saving, isResumed, stepBack, startOver } = useWizard(draft, startingValues);
+  const [isStartingOver, setStartingOver] = useState(false);
+  const scrollRef = useRef(null);
+  const { step } = form.values;
+  const { heading, Step } = STEPS[step];
+  const isLast = step === STEPS.length - 1;
+
+  useHardwareBack(stepBack);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
+
+  const header = (
+    <>
+      <TopBar title={title} onBack={stepBack} />
+      <StepBar step={step + 1} of={STEPS.length} />
+    </>
+  );
+  const footer = (
+    <>
+      <ErrorNotice error={saving.error} />
+      {isLast && <Button kind="quiet" label="Preview as a guest" onPress={onPreview} />}
+      <Button
+        label={isLast ? finishLabel(form.values) : 'Next'}
+        busy={saving.isPending}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+  return (
+    <FormikProvider value={form}>
+      <Screen header={header} footer={footer} scrollRef={scrollRef}>
+        <Text variant="title" center aria-live="polite" style={styles.heading}>
+          {heading}
+        </Text>
+        {isResumed && (
+          <Notice
+            icon={mdiHistory}
+            title="Your draft was kept"
+            action={{ label: 'Start over', kind: 'raised', onPress: () => setStartingOver(true) }}
+          />
+        )}
+        <Step form={form} jobs={jobs} />
+      </Screen>
+      {isStartingOver && (
+        <ConfirmSheet
+          title="Start over?"
+          message="What you have entered and not saved is discarded."
+          confirmLabel="Discard the draft"
+          onConfirm={() => {
+            setStartingOver(false);
+            startOver();
+          }}
+          onClose={() => setStartingOver(false)}
+        />
+      )}
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.md, paddingBottom: space.xs },
+});
