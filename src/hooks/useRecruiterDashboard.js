@@ -1,6 +1,6 @@
+import { isToday } from 'date-fns/isToday';
 import { startOfToday } from 'date-fns/startOfToday';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
-import { isToday } from 'date-fns/isToday';
 import { readRecruiterDashboard } from '../services/pipeline';
 import { useRead } from './useRead';
 

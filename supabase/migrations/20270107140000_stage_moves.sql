@@ -2,7 +2,7 @@
 create function private.interview_questions_for(p_job_id uuid) returns text[]
 language sql stable set search_path = '' as $$
   select coalesce(nullif(job.interview_questions, '{}'), array[
-    format('What draws you to the %s role?', job.title),
+    'What draws you to this role, and what would you bring to it?',
     format('Tell us about a piece of work %s. What did you do, and what came of it?',
       coalesce('that called for ' || job.skills[1], 'that you are proud of')),
     'Describe a time you disagreed with a colleague. How did you settle it?'

@@ -23,7 +23,7 @@ export function ContactSheet({ applicant, onClose }) {
     },
   ];
   return (
-    <Sheet title={applicant.name} onClose={onClose}>
+    <Sheet title="Get in touch" onClose={onClose}>
       <ActionList actions={actions} onChosen={onClose} />
     </Sheet>
   );

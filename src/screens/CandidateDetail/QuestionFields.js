@@ -1,12 +1,10 @@
 import { mdiClose, mdiPlus } from '@mdi/js';
 import { useFormikContext } from 'formik';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { INTERVIEW_REQUEST } from '../../domain/interviewRequestForm';
-import { textSize } from '../../styles/lettering';
 
 export function QuestionFields() {
   const { values, setFieldValue } = useFormikContext();
@@ -24,7 +22,6 @@ export function QuestionFields() {
           multiline
           name={`questions.${index}`}
           label={`Question ${index + 1}`}
-          style={styles.question}
           trailing={
             questions.length > 1 && (
               <IconButton
@@ -52,7 +49,3 @@ export function QuestionFields() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { minHeight: textSize(112) },
-});

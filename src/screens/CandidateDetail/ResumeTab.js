@@ -49,7 +49,9 @@ function ResumeFile({ fileKey: key, name }) {
 function Skills({ skills, jobSkills }) {
   const wanted = new Set(jobSkills.map(skillKey));
   const held = uniqueSkills(skills).map((name) => ({ name, isWanted: wanted.has(skillKey(name)) }));
-  const matchCount = held.filter((skill) => skill.isWanted).length;
+  const heldKeys = new Set(skills.map(skillKey));
+  const missing = uniqueSkills(jobSkills).filter((name) => !heldKeys.has(skillKey(name)));
+  const matchCount = wanted.size - missing.length;
   const tally = wanted.size > 0 && <Text variant="small">{`${matchCount} of the job's ${wanted.size}`}</Text>;
   return (
     <Section title="Skills" aside={tally}>
@@ -62,6 +64,7 @@ function Skills({ skills, jobSkills }) {
             ))}
           {held.length === 0 && <Text tone="muted">None on their profile or in a resume.</Text>}
         </Row>
+        {missing.length > 0 && <Text variant="caption">{`Not listed: ${missing.join(', ')}`}</Text>}
       </Block>
     </Section>
   );

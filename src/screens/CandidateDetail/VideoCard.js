@@ -11,11 +11,10 @@ import { Row } from '../../components/Row';
 import { Rule } from '../../components/Rule';
 import { Text } from '../../components/Text';
 import { Transcript } from '../../components/Transcript';
-import { VideoPlayer } from '../../components/VideoPlayer';
 import { NO_SPEECH } from '../../domain/engines';
 import { useRetryVideoAnalysis } from '../../hooks/useRetryAnalysis';
-import { useSignedUrl } from '../../hooks/useSignedUrl';
 import { space } from '../../styles/theme';
+import { VideoOnDemand } from './VideoOnDemand';
 
 function Findings({ analysis }) {
   if (analysis.noSpeech) return <ListRow title={NO_SPEECH} subtitle="So there is no transcript or score" />;
@@ -54,11 +53,10 @@ function Failure({ video }) {
 }
 
 export function VideoCard({ label, title, video }) {
-  const source = useSignedUrl('videos', video.media_key);
   const status = video.analysis_status;
   return (
     <Block role="group" aria-label={title}>
-      <VideoPlayer label={label} source={source} />
+      <VideoOnDemand label={label} video={video} />
       <Text variant="value">{title}</Text>
       {video.was_interrupted && (
         <Row>

@@ -1,11 +1,12 @@
 import { InterviewSection } from './InterviewSection';
 import { isOpenInterview, isSubmitted } from './progress';
 import { VideoCard } from './VideoCard';
+import { OneVideoAtATime } from './VideoOnDemand';
 
 export function VideosTab({ applicant }) {
   const interviews = applicant.interviews.filter((each) => isSubmitted(each) || isOpenInterview(each));
   return (
-    <>
+    <OneVideoAtATime>
       <VideoCard
         label="Intro video"
         title="Intro video"
@@ -14,6 +15,6 @@ export function VideosTab({ applicant }) {
       {interviews.map((interview) => (
         <InterviewSection key={interview.id} applicant={applicant} interview={interview} />
       ))}
-    </>
+    </OneVideoAtATime>
   );
 }

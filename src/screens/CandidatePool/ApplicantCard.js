@@ -1,7 +1,10 @@
+import { mdiBriefcaseOutline } from '@mdi/js';
 import { Block } from '../../components/Block';
 import { Disc } from '../../components/Disc';
 import { EngineNote } from '../../components/EngineNote';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
 import { ScoreRing } from '../../components/ScoreRing';
 import { StageBadge } from '../../components/StageBadge';
 import { Text } from '../../components/Text';
@@ -13,15 +16,22 @@ import { initialsOf } from '../../utils/words';
 export function ApplicantCard({ applicant, showsJob, showsFit, leadingEngine, onPress }) {
   const { name, fit_score: score, fit_engine: engine } = applicant;
   const hasFit = showsFit && score !== null;
-  const years = formatExperience(applicant.experience_years);
   return (
     <Block onPress={onPress} testID="applicant">
       <ListRow
         leading={hasFit ? <ScoreRing label="Fit" score={score} /> : <Disc plain text={initialsOf(name)} />}
         title={name}
-        subtitle={showsJob ? dotted(applicant.job_title, years) : dotted(years, applicant.location)}
+        subtitle={dotted(formatExperience(applicant.experience_years), applicant.location)}
         trailing={<StageBadge stage={applicant.stage} />}
       />
+      {showsJob && (
+        <Row>
+          <Icon path={mdiBriefcaseOutline} size={16} tone="muted" />
+          <Text variant="caption" tone="text" numberOfLines={2}>
+            {applicant.job_title}
+          </Text>
+        </Row>
+      )}
       {hasFit && (
         <Text variant="caption" tone="text">
           {applicant.fit_reason}

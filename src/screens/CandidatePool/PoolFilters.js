@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Choice } from '../../components/Choice';
 import { Column } from '../../components/Column';
 import { JobPickerSheet } from '../../components/JobPickerSheet';
-import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { SkillsInput } from '../../components/SkillsInput';
 import { uniqueSkills } from '../../domain/skills';
 import { STAGES } from '../../domain/stages';
 import { space } from '../../styles/theme';
+import { shortened } from '../../utils/shortened';
 
 const MAX_CHIP_CHARS = 28;
 
@@ -23,20 +23,10 @@ const STAGE_OPTIONS = [{ label: 'Any' }, ...STAGES.map((value) => ({ value, labe
 
 const skillsLabel = ([first, ...others]) => (others.length ? `${first} +${others.length}` : first);
 
-function shortened(text) {
-  const letters = [...text];
-  return letters.length > MAX_CHIP_CHARS
-    ? `${letters
-        .slice(0, MAX_CHIP_CHARS - 1)
-        .join('')
-        .trim()}…`
-    : text;
-}
-
 function FilterChip({ name, chosen, onPress }) {
   return (
     <Chip
-      label={chosen ? shortened(chosen) : name}
+      label={chosen ? shortened(chosen, MAX_CHIP_CHARS) : name}
       spokenLabel={`${name}: ${chosen ?? 'any'}`}
       selected={Boolean(chosen)}
       onPress={onPress}
@@ -89,7 +79,7 @@ export function PoolFilters({ filters, jobs, onChange }) {
   const jobTitle = jobs.data?.find((job) => job.id === jobId)?.title ?? 'One job';
   return (
     <>
-      <Row wrap style={styles.chips}>
+      <View style={styles.chips}>
         <FilterChip name="Job" chosen={jobId && jobTitle} onPress={() => setSheet('job')} />
         <FilterChip name="Skills" chosen={skills && skillsLabel(skills)} onPress={() => setSheet('skills')} />
         <FilterChip
@@ -98,7 +88,7 @@ export function PoolFilters({ filters, jobs, onChange }) {
           onPress={() => setSheet('years')}
         />
         <FilterChip name="Status" chosen={stage} onPress={() => setSheet('stage')} />
-      </Row>
+      </View>
       {sheet === 'job' && (
         <JobPickerSheet
           query={jobs}
@@ -134,5 +124,5 @@ export function PoolFilters({ filters, jobs, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, marginVertical: -space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -space.xs },
 });

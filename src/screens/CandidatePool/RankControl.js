@@ -14,11 +14,11 @@ const ORDERS = [
 ];
 
 /** Applicants are ranked for one job, so with none chosen it first asks which. */
-export function RankControl({ view, jobs, ranking }) {
+export function RankControl({ view, jobs, ranking, isRanked }) {
   const [isChoosingJob, setChoosingJob] = useState(false);
   const { wantsRanking, filters, rankFor, showNewest } = view;
 
-  if (wantsRanking && ranking.data) {
+  if (isRanked || (wantsRanking && ranking.error)) {
     return (
       <>
         <Segments
@@ -27,17 +27,18 @@ export function RankControl({ view, jobs, ranking }) {
           value="fit"
           onChange={(order) => order === 'newest' && showNewest()}
         />
-        <Column gap="xs">
-          <Text variant="caption" center>
-            Scores inform you. You make the call.
-          </Text>
-          <EngineNote center verb="Ranked" engine={ranking.data.pages[0].rows[0].fit_engine} />
-        </Column>
+        {isRanked ? (
+          <Column gap="xs">
+            <Text variant="caption" center>
+              Scores inform you. You make the call.
+            </Text>
+            <EngineNote center verb="Ranked" engine={ranking.data.pages[0].rows[0].fit_engine} />
+          </Column>
+        ) : (
+          <AnalysisFailed cause={ranking.error.message} busy={ranking.isFetching} onRetry={ranking.refetch} />
+        )}
       </>
     );
-  }
-  if (wantsRanking && ranking.error) {
-    return <AnalysisFailed cause={ranking.error.message} onRetry={ranking.refetch} />;
   }
 
   const jobId = filters.jobId ?? (jobs.data?.length === 1 ? jobs.data[0].id : null);

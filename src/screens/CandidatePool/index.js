@@ -3,6 +3,7 @@ import { Field } from '../../components/Field';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { isAnalysisFailure } from '../../domain/engines';
 import { MAX_SEARCH_CHARS } from '../../domain/poolFilters';
 import { useGo } from '../../hooks/useGo';
 import { usePool, useRankedPool } from '../../hooks/usePool';
@@ -36,7 +37,7 @@ export function CandidatePool() {
   const view = usePoolView();
   const jobs = useRecruiterJobs();
   const ranking = useRankedPool(view.filters, { enabled: view.wantsRanking });
-  const isRanked = view.wantsRanking && ranking.data !== undefined;
+  const isRanked = view.wantsRanking && ranking.data !== undefined && !isAnalysisFailure(ranking.error);
   const newest = usePool(view.filters, { enabled: !isRanked });
   const query = isRanked ? ranking : newest;
   const firstPage = query.data?.pages[0].rows;
@@ -55,7 +56,9 @@ export function CandidatePool() {
         onChangeText={view.type}
       />
       <PoolFilters filters={view.filters} jobs={jobs} onChange={view.filter} />
-      {firstPage?.length !== 0 && <RankControl view={view} jobs={jobs} ranking={ranking} />}
+      {firstPage?.length !== 0 && (
+        <RankControl view={view} jobs={jobs} ranking={ranking} isRanked={isRanked} />
+      )}
     </>
   );
   return (

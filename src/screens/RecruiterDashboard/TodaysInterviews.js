@@ -6,7 +6,10 @@ import { Section } from '../../components/Section';
 import { SlotRow } from '../../components/SlotRow';
 import { Text } from '../../components/Text';
 import { useGo } from '../../hooks/useGo';
+import { shortened } from '../../utils/shortened';
 import { formatZone } from '../../utils/time';
+
+const MAX_TITLE_CHARS = 40;
 
 export function TodaysInterviews({ slots }) {
   const go = useGo();
@@ -17,7 +20,11 @@ export function TodaysInterviews({ slots }) {
     <Section title="Today" aside={zone}>
       <ListBlock>
         {slots.map((slot) => (
-          <SlotRow key={slot.id} slot={slot} onPress={() => go.to('SlotEditor', { slotId: slot.id })} />
+          <SlotRow
+            key={slot.id}
+            slot={{ ...slot, jobTitle: shortened(slot.jobTitle, MAX_TITLE_CHARS) }}
+            onPress={() => go.to('SlotEditor', { slotId: slot.id })}
+          />
         ))}
         {slots.length === 0 && (
           <ListRow
