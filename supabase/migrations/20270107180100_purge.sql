@@ -12,11 +12,11 @@ language sql stable set search_path = '' as $$
   ) buckets
 $$;
 
--- An attempt's files go with the attempt, whether its taker leaves or the recruiter who set it.
-create function public.account_files_to_purge(p_id uuid) returns jsonb
+-- The account's id and those of its attempts. An attempt goes whether its taker leaves or the recruiter who set it.
+create function private.ids_leaving_with(p_id uuid) returns uuid[]
 language sql stable set search_path = '' as $$
-  select private.files_in(array(
-    with due as (select id from public.users where id = p_id and private.purge_time(deletion_requested_at) <= now())
+  with due as (select id from public.users where id = p_id and private.purge_time(deletion_requested_at) <= now())
+  select array(
     select id from due
     union all
     select attempt.id from due
@@ -26,7 +26,17 @@ language sql stable set search_path = '' as $$
     select attempt.id from due
     join public.assessments assessment on assessment.recruiter_id = due.id
     join public.assessment_attempts attempt on attempt.assessment_id = assessment.id
-  ))
+  )
+$$;
+
+create function private.drop_tasks_of(p_attempt_ids uuid[]) returns void
+language sql set search_path = '' as $$
+  delete from private.tasks where input ->> 'attemptId' in (select unnest(p_attempt_ids)::text)
+$$;
+
+create function public.account_files_to_purge(p_id uuid) returns jsonb
+language sql stable set search_path = '' as $$
+  select private.files_in(private.ids_leaving_with(p_id))
 $$;
 
 create function public.purge_account(p_id uuid) returns void
@@ -38,6 +48,7 @@ begin
   where id = p_id and private.purge_time(deletion_requested_at) <= now() for update;
   if not found then return; end if;
   -- These name the person without a foreign key.
+  perform private.drop_tasks_of(private.ids_leaving_with(p_id));
   delete from public.referrals where referred_email = address;
   delete from auth.flow_state where user_id = p_id;
   delete from auth.audit_log_entries where p_id::text in (payload ->> 'actor_id', payload #>> '{traits,user_id}');
@@ -59,6 +70,8 @@ declare
 begin
   delete from public.assessment_attempts where id = p_id and private.purge_time(deletion_requested_at) <= now()
   returning invite_id into used_invite_id;
+  if not found then return; end if;
+  perform private.drop_tasks_of(array[p_id]);
   delete from public.assessment_invites where id = used_invite_id and from_shared_link;
   update public.assessment_invites set guest_name = null, guest_email = null where id = used_invite_id;
 end $$;

@@ -25,7 +25,9 @@ function checked(schema, input) {
 async function runAction(request, actions, maxBytes) {
   if (request.method !== 'POST') throw new AppError('bad_method', 'Use POST.', 405);
   const { input, file } = await readCall(request, maxBytes);
-  if (!Object.hasOwn(actions, input.action)) throw new AppError('unknown_action', 'There is no such action.');
+  if (!Object.hasOwn(actions, input.action)) {
+    throw new AppError('unknown_action', `The action must be one of: ${Object.keys(actions).join(', ')}`);
+  }
   const action = actions[input.action];
   const user = await callers[action.caller](request);
   if (action.takesFile && !file?.length) throw new AppError('no_file', 'The file is empty.');

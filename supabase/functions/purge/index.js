@@ -5,7 +5,8 @@ import { object, string } from '../_shared/yup.js';
 // Files go first: while the rows remain, an interrupted purge can find what is left and finish.
 const purging = (listFiles, deleteRows) => ({
   caller: 'worker',
-  input: object({ id: string().uuid().required() }),
+  // yup's uuid() refuses version 7, which an account's id may be.
+  input: object({ id: string().required() }),
   async run({ input: { id } }) {
     const batch = Object.entries(await callSql(listFiles, { p_id: id }));
     await Promise.all(batch.map(([bucket, names]) => dataOf(service.storage.from(bucket).remove(names))));
