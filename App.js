@@ -16,10 +16,9 @@ import { RootStack } from './src/navigation/RootStack';
 import { SetupProblems } from './src/screens/SetupProblems';
 import { colors, paperTheme } from './src/styles/theme';
 
-const problems = settingsProblems(settings);
-
 function Content() {
   if (!useLettering()) return <Splash />;
+  const problems = settingsProblems(settings);
   return problems.length ? <SetupProblems problems={problems} /> : <RootStack />;
 }
 

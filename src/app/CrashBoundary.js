@@ -2,9 +2,7 @@ import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js';
 import { reloadAppAsync } from 'expo';
 import { Component } from 'react';
 import { Button } from '../components/Button';
-import { Outcome } from '../components/Outcome';
-import { Screen } from '../components/Screen';
-import { TopBar } from '../components/TopBar';
+import { OutcomeScreen } from '../components/OutcomeScreen';
 import { reportCrash } from '../lib/crashReports';
 
 const CRASHED = {
@@ -32,9 +30,9 @@ export class CrashBoundary extends Component {
   render() {
     if (!this.state.outcome) return this.props.children;
     return (
-      <Screen header={<TopBar />} footer={<Button label="Reload" onPress={reloadAppAsync} />}>
-        <Outcome {...this.state.outcome} />
-      </Screen>
+      <OutcomeScreen {...this.state.outcome}>
+        <Button label="Reload" onPress={reloadAppAsync} />
+      </OutcomeScreen>
     );
   }
 }

@@ -1,8 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { Linking } from 'react-native';
 import { accountPaths, allTabs, guestPaths } from '../config/routes';
 import { settings } from '../config/settings';
-import { guestLinkState } from './guestLinkState';
+import { guestLinkState, launchUrl } from './guestLinkState';
 
 const pathsOf = (names) => Object.fromEntries(names.map((name) => [name, accountPaths[name]]));
 const inTabs = allTabs.flatMap(([, names]) => names);
@@ -16,7 +15,7 @@ export const linking = {
   prefixes: ['foothold://', settings.webOrigin],
   config: { screens: { Account: { screens: accountScreens }, ...guestPaths } },
   // The default gives up on a launch URL after 150 ms, which a cheap phone can exceed.
-  getInitialURL: () => Linking.getInitialURL(),
+  getInitialURL: launchUrl,
   getStateFromPath(path, config) {
     if (/^\/?a\//i.test(path)) return guestLinkState(path);
     const referral = /^\/?r\/([\w-]+)/i.exec(path)?.[1];

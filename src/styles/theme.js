@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { colors } from './brand';
 import { fontFamilies, textSize } from './lettering';
 
@@ -22,6 +23,9 @@ export const shadows = {
 };
 
 export const space = { xs: 4, sm: 8, gap: 12, md: 16, edge: 20, lg: 24, xl: 32, xxl: 48 };
+export const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { rowGap: gap, columnGap: gap }])),
+);
 export const radius = { key: 14, area: 20, block: 28, pill: 999 };
 export const size = { target: 44, control: 56, column: 640 };
 export const motion = { durationMs: 280, risePx: 12 };

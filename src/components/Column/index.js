@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles/theme';
+import { gaps } from '../../styles/theme';
 
 export function Column({ gap = 'gap', grow, center, style, ...rest }) {
-  return (
-    <View style={[{ gap: space[gap] }, grow && styles.grow, center && styles.center, style]} {...rest} />
-  );
+  return <View style={[gaps[gap], grow && styles.grow, center && styles.center, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

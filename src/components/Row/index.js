@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles/theme';
+import { gaps } from '../../styles/theme';
 
 export function Row({ gap = 'sm', wrap, spread, center, style, ...rest }) {
   const layout = [wrap && styles.wrap, spread && styles.spread, center && styles.center];
-  return <View style={[styles.row, { gap: space[gap] }, layout, style]} {...rest} />;
+  return <View style={[styles.row, gaps[gap], layout, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,7 @@ export function Text({ variant = 'body', tone, center, grow, style, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
 });
