@@ -18,7 +18,7 @@ export async function withHeldTask(functionName, input, work) {
   try {
     await connection.query('begin');
     await connection.query(`select ${THE_TASK} for key share`, key);
-    return await work({ input, isDue, queued, runIn: (server) => queued().then(() => server.call(input)) });
+    return await work({ input, queued, runIn: (server) => queued().then(() => server.call(input)) });
   } finally {
     await connection.query(`delete ${THE_TASK}`, key);
     await connection.query('commit');

@@ -1,12 +1,13 @@
 import { newAssessment } from './assessments.js';
 import { sql } from './database.js';
 import { startGuest } from './guests.js';
+import { withHeldTask } from './heldTask.js';
 import { workUntil } from './worker.js';
 
 const questionId = (place) => `q${String(place).padStart(2, '0')}`;
 
 /** A guest who has answered, but not submitted. `entries` are `[question, text or audio bytes]` pairs. */
-export async function giveAnswers(recruiter, entries) {
+async function giveAnswers(recruiter, entries) {
   const questions = entries.map(([question], place) => ({ ...question, id: questionId(place) }));
   const guest = await startGuest((await newAssessment(recruiter, { questions })).token);
   const drafts = entries.map(([, value], place) => ({ questionId: questionId(place), value }));
@@ -23,6 +24,15 @@ export async function submitAnswers(recruiter, entries) {
   const guest = await giveAnswers(recruiter, entries);
   await guest.submit();
   return guest;
+}
+
+/** Submits answers, and gives `work` the attempt's id and its scoring task to run itself. */
+export async function withHeldScoring(recruiter, entries, work) {
+  const { attemptId, submit } = await giveAnswers(recruiter, entries);
+  return withHeldTask('score-answer', { action: 'score', attemptId }, async (task) => {
+    await submit();
+    return work(attemptId, task);
+  });
 }
 
 export const answersOf = (attemptId) =>

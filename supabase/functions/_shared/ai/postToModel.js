@@ -3,6 +3,7 @@ import { badReply, unavailable } from './failures.js';
 import { numberSetting } from './settings.js';
 
 const REFUSALS = {
+  400: 'The model’s server refused the request. The text may be too long for the model.',
   401: 'The model’s server refused its key.',
   403: 'The model’s server refused its key.',
   404: 'The model’s server does not know that model or address.',

@@ -5,10 +5,17 @@ import { heardWords, VERBATIM_PROMPT } from './heardWords.js';
 import { postToModel } from './postToModel.js';
 import { requireSwitchedOn, transcriptionEndpoint } from './settings.js';
 
+const SIGNATURES = { m4a: 'ftyp', wav: 'RIFF', ogg: 'OggS' };
+
+/** Servers tell the format by the file's name, which a stored recording does not have. */
+async function fileNameFor(audio) {
+  const opening = await audio.slice(0, 8).text();
+  return `speech.${Object.keys(SIGNATURES).find((ending) => opening.includes(SIGNATURES[ending])) ?? 'webm'}`;
+}
+
 async function transcribe(endpoint, audio) {
   const body = new FormData();
-  // Servers tell the format by the file's name.
-  body.set('file', audio, `speech.${audio.type.split(/[/;]/)[1]}`);
+  body.set('file', audio, await fileNameFor(audio));
   body.set('model', endpoint.model);
   body.set('prompt', VERBATIM_PROMPT);
   body.set('temperature', '0');
