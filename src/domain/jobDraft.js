@@ -1,12 +1,4 @@
 import { object, string } from 'yup';
-import { MAX_KEY_POINT_CHARS } from './documents';
+import { jobDraftRules } from '../../supabase/functions/_shared/rules/jobDraft';
 
-const TITLE_RULE = 'The title needs 3–120 characters.';
-
-export const jobDraftSchema = object({
-  title: string().trim().required(TITLE_RULE).min(3, TITLE_RULE).max(120, TITLE_RULE),
-  keyPoints: string()
-    .trim()
-    .required('Give at least one key point.')
-    .max(MAX_KEY_POINT_CHARS, `Keep the key points within ${MAX_KEY_POINT_CHARS} characters.`),
-});
+export const jobDraftSchema = jobDraftRules({ object, string });

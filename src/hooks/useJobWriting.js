@@ -4,4 +4,4 @@ import { useDocumentAnalysis } from './useDocumentAnalysis';
 
 export const useJobUpload = (onRead) => useDocumentAnalysis(readJobDescription, onRead);
 
-export const useJobDraft = () => useMutation({ mutationFn: draftJob });
+export const useJobDraft = (onDrafted) => useMutation({ mutationFn: draftJob, onSuccess: onDrafted });

@@ -1,7 +1,7 @@
 import { AppError } from './appError.js';
 
 export const MAX_DOCUMENT_BYTES = 5 * 2 ** 20;
-export const MAX_DOCUMENT_PAGES = 15;
+export const MAX_DOCUMENT_PAGES = 30;
 export const MAX_KEY_POINT_CHARS = 4000;
 
 export const DOCUMENT_TYPES = {

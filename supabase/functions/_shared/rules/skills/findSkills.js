@@ -3,7 +3,7 @@ import { areListedTogether, readsAsSkill } from './ordinaryWords.js';
 import { placedWords } from './skillWords.js';
 import { allSpellings, DOUBT } from './vocabulary.js';
 
-const ADDRESSES = /(?<!\S)\S*(@\S+\.|:\/\/|www\.|\.(com|org|io|dev)\/)\S*/g;
+const ADDRESS = /\w@\w|:\/\/|www\.|\.(com|org|io|dev)\//;
 const WITHIN_A_NAME = /^( ?[-–/] ?| |[.'’])?$/;
 
 let phrases;
@@ -59,19 +59,17 @@ function vouchAlong(mentions, line) {
   });
 }
 
-function skillsOn(line) {
+/** Where one accent-free line names skills, each `{ name, start, end }`. */
+export function skillMentionsOn(line) {
+  phrases ??= phraseIndex();
   const mentions = mentionsIn(line);
   vouchAlong(mentions, line);
   vouchAlong([...mentions].reverse(), line);
-  return mentions.filter(({ isSkill }) => isSkill).map(({ spelling }) => spelling.name);
+  return mentions.filter(({ isSkill }) => isSkill).map(({ spelling, start, end }) => ({ name: spelling.name, start, end }));
 }
 
 /** The vocabulary's skills that a text mentions, each once, in order of first mention. */
 export function findSkills(text) {
-  phrases ??= phraseIndex();
-  return [
-    ...new Set(
-      withoutAccents(text.replace(/[™®]/g, '')).replace(ADDRESSES, '@').split('\n').flatMap(skillsOn),
-    ),
-  ];
+  const lines = withoutAccents(text.replace(/[™®]/g, '')).replace(/\S+/g, (word) => (ADDRESS.test(word) ? '@' : word)).split('\n');
+  return [...new Set(lines.flatMap(skillMentionsOn).map(({ name }) => name))];
 }

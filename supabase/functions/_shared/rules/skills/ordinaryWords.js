@@ -12,8 +12,10 @@ const INTRODUCES_A_TOOL = /\b(using|(written|built|coded|developed|implemented) 
 const FOLLOWS_A_SKILL =
   /^\s*(skills?|experience|expertise|proficiency|speaker|[-–:(]\s*(native|fluent|basic|intermediate|advanced|conversational|[abc][12]))\b/i;
 const FOLLOWS_A_TOOL = /^ (developer|engineer|programmer|programming|framework|certified|certification)s?\b/i;
-// "Spring 2021", "CAD 50,000", "R&D", "C-level", "Go-live".
-const PART_OF_SOMETHING_ELSE = /^( (19|20)\d\d\b| ?\$?\d{2,3}[,k]|[&'’][a-z]|-(?!based)[a-z])/i;
+// "CAD 50,000", "R&D", "C-level", "Go-live".
+const PART_OF_SOMETHING_ELSE = /^( ?\$?\d{2,3}(,\d|k)|[&'’][a-z]|-(?!based)[a-z])/i;
+
+const isSomethingElse = ({ written, after }) => PART_OF_SOMETHING_ELSE.test(after) || /^spring \d{4}/i.test(written + after);
 
 function around({ spelling, start, end }, line) {
   const written = line.slice(start, end);
@@ -38,7 +40,7 @@ export function readsAsSkill(mention, line) {
   if (spelling.doubt === DOUBT.none) return true;
   const context = around(mention, line);
   const { before, after, hasCapitals } = context;
-  if (PART_OF_SOMETHING_ELSE.test(after) && !/^Excel$/.test(context.written)) return false;
+  if (isSomethingElse(context)) return false;
   if (/^[\s•*-]*$/.test(before) && !after.trim()) return true;
   const endsHere = CLOSES_AN_ITEM.test(after) || GOES_ON_LISTING.test(after);
   if (FOLLOWS_A_SKILL.test(after) || (INTRODUCES_A_SKILL.test(before) && (hasCapitals || endsHere)))
@@ -55,9 +57,12 @@ export function readsAsSkill(mention, line) {
 /** Whether a doubtful mention is an item of the same list as the skill next to it. */
 export function areListedTogether(mention, neighbour, line) {
   const gap = line.slice(Math.min(mention.end, neighbour.end), Math.max(mention.start, neighbour.start));
-  const { before, after, hasCapitals } = around(mention, line);
+  const context = around(mention, line);
+  const { before, after, hasCapitals } = context;
   if (gap.length > CONTEXT_CHARS || !gap.trim() || !JOINS_A_LIST.test(gap)) return false;
-  if (PART_OF_SOMETHING_ELSE.test(after)) return false;
+  if (isSomethingElse(context)) return false;
+  // "(C)" and "(R)" are marks.
+  if (/\(.\)/.test(line.slice(mention.start - 1, mention.end + 1))) return false;
   if (hasCapitals) return true;
   // "Python and go home": without its capital, the word must be a whole item.
   return mention.start > neighbour.start

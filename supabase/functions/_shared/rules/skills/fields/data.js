@@ -101,7 +101,7 @@ Prompt engineering
 Natural language processing | NLP
 Computer vision
 Recommender systems | Recommendation systems
-Statistics | Statistical analysis
+Statistics?? | Statistical analysis
 Statistical modelling
 Predictive modelling | Predictive analytics
 Regression analysis

@@ -1,0 +1,72 @@
+import { JOB_LIMITS } from '../../rules/jobLimits.js';
+import { findSkills, skillField, uniqueSkills } from '../../rules/skills/index.js';
+import { levelsIn } from '../degrees.js';
+import { sentencesOf, shortened, wordsOf } from '../prose.js';
+import { NO_PAY, payIn } from './pay.js';
+import { valuesLabelled } from './postingSections.js';
+import { isRemote, locationIn } from './workplace.js';
+
+export const ONLY_PREFERRED =
+  /\b(preferred|desirable|desired|a plus|an? (asset|advantage|bonus)|advantageous|nice[- ]to[- ]have)\b/i;
+const OTHER_PEOPLE =
+  /\S+( school)? (students?|programs?|programmes?|teachers?|pupils|holders)\b|, Ph\.?D\.?(?=[,)]|$)/gi;
+const SKILLS_LABEL = /^((key|required|technical|core) )?(skills( required)?|tech stack|technologies|tools)$/i;
+const SECTION_ORDER = ['required', 'duties', 'overview', 'preferred'];
+
+const bySection = (lines, sections) =>
+  sections.flatMap((wanted) => lines.filter(({ section, isHeading }) => section === wanted && !isHeading));
+
+/** The least education that the posting accepts. What it only prefers is not asked for. */
+function educationIn(lines) {
+  const clauses = bySection(lines, ['required', 'overview', 'duties'])
+    .flatMap(({ text }) => sentencesOf(text.replace(OTHER_PEOPLE, '')))
+    .flatMap((sentence) =>
+      sentence.split(/;|(?<=required),|\((?=[^)]*preferred)|,(?= \S+( degree)? (?:is )?preferred)/i),
+    );
+  return (
+    clauses
+      .filter((clause) => clause && !ONLY_PREFERRED.test(clause))
+      .flatMap((clause) => levelsIn(clause))[0] ?? null
+  );
+}
+
+/** What the posting asks for comes before what it only mentions, and soft skills come last. */
+function skillsIn(title, lines) {
+  const labelled = valuesLabelled(lines, SKILLS_LABEL)
+    .map((value) => value.replace(/\.$/, '').split(/[,;•·] ?(?:and )?/))
+    .filter((items) => items.length > 1 && items.every((item) => wordsOf(item).length <= 3))
+    .flatMap((items) => items.flatMap((item) => (skillField(item) ? item : item.split(' and '))));
+  const mentioned = findSkills(
+    [...bySection(lines, SECTION_ORDER).map(({ text }) => text), title].join('\n'),
+  );
+  const isSoft = (skill) => skillField(skill) === 'general';
+  return [...labelled, ...mentioned.sort((a, b) => isSoft(a) - isSoft(b))];
+}
+
+/** Holds fields from either engine to what the Job Editor accepts. */
+export const withinJobLimits = (fields) => ({
+  ...fields,
+  title: shortened(fields.title, JOB_LIMITS.maxTitleChars),
+  description: shortened(fields.description, JOB_LIMITS.maxDescriptionChars),
+  location: shortened(fields.location, JOB_LIMITS.maxLocationChars),
+  skills: uniqueSkills(fields.skills)
+    .filter((skill) => skill.length <= JOB_LIMITS.maxSkillChars)
+    .slice(0, JOB_LIMITS.maxSkills),
+});
+
+/** The Job Editor's fields from a posting's sectioned lines. What they do not give stays empty. */
+export function postingFields({ title, description, lines }) {
+  const pay = payIn(lines.map(({ text }) => text));
+  const fields = {
+    title,
+    description,
+    skills: skillsIn(title, lines),
+    location: locationIn(lines),
+    remote: isRemote(lines),
+    educationLevel: educationIn(lines),
+    ...(pay?.fields ?? NO_PAY),
+  };
+  const isCut = description.length > JOB_LIMITS.maxDescriptionChars;
+  const notices = [pay?.notice, isCut && 'The description was too long, so its end is left out.'];
+  return { fields: withinJobLimits(fields), notice: notices.filter(Boolean).join(' ') || null };
+}

@@ -1,0 +1,74 @@
+import { isInCapitals, wordsOf } from '../prose.js';
+
+const LONGEST_HEADING_WORDS = 7;
+const HEADINGS = [
+  ['preferred', /\b(preferred|desirable|desired|nice[- ]to[- ]haves?|bonus points)\b/i],
+  [
+    'duties',
+    /\b(responsibilities|duties|accountabilities|functions|tasks|day[- ]to[- ]day|you(['’]ll| will) (do|be doing))\b/i,
+  ],
+  [
+    'aside',
+    /\b(benefits|perks|we offer|equal|eeo|diversity|statement|to apply|application|(selection|recruitment|hiring|interview) process|about (?!you|th(e|is) (role|job|position))|who we are|why (join|work)|background check|privacy|physical|conditions|environment)/i,
+  ],
+  [
+    'required',
+    /\b(qualifications|requirements|required|essential|skills|competencies|experience|education|knowledge|about you|who you are|you(['’]ll| will)? (bring|need|have)|looking for|person specification|your profile|must[- ]haves?)\b/i,
+  ],
+  [
+    'overview',
+    /\b(description|summary|overview|purpose|background|th(e|is) (role|job|position|opportunity))\b/i,
+  ],
+];
+const SITE_CONTROL =
+  /^\W*(sign (in|up)|log ?in|apply( now| to job| for this (job|position))?|back( to .*)?|share( \d+| this.*)?|tweet|save( job)?|print|(job )?search( (by|for|jobs).*)?|clear|home|menu|(show|read|see|view) (more|all).*|follow us|skip to .*|create alert|send to (a )?friend|privacy( policy)?|terms of use|posted \d+\+? \w+ ago)\W*$|all rights reserved|\b(uses?|accept) (all )?cookies\b|^https?:\/\/\S+$/i;
+const SMALL_PRINT =
+  /equal (employment )?opportunit|affirmative action|without regard to|not discriminate|reasonable accommodation|cover letter/i;
+
+function headingKind({ text, isBullet }) {
+  const words = wordsOf(text);
+  if (isBullet || words.length > LONGEST_HEADING_WORDS || /[.\t]$|:\s*\S|\t/.test(text)) return undefined;
+  const smallWords = words.filter((word) => /^\p{Ll}{4}/u.test(word));
+  const looksLikeOne =
+    text.endsWith(':') ||
+    isInCapitals(text) ||
+    /^(what|who|why|how|about|nice)\b/i.test(text) ||
+    (smallWords.length <= 1 && !/^(experience|knowledge|skills|background) (with|in|of)\b/i.test(text));
+  return looksLikeOne ? HEADINGS.find(([, pattern]) => pattern.test(text))?.[0] : undefined;
+}
+
+/** A posting's lines without a web page's controls, each with its `section` and whether it `isHeading`. */
+export function postingLines(lines) {
+  let section = 'overview';
+  let sectionSize = 0;
+  return lines
+    .filter(({ text }) => !text.split('\t').some((cell) => SITE_CONTROL.test(cell)))
+    .map((line) => {
+      const kind = headingKind(line);
+      // "Education" in smaller type under "Desirable" is still only desirable.
+      const isSubheading = section === 'preferred' && kind === 'required' && line.size < sectionSize;
+      if (kind && !isSubheading) [section, sectionSize] = [kind, line.size];
+      return {
+        ...line,
+        section:
+          SMALL_PRINT.test(line.text) && line.text.length < 900 && section !== 'overview'
+            ? 'aside'
+            : section,
+        isHeading: Boolean(kind),
+      };
+    });
+}
+
+/** The values given for a label, whether after a colon, in the next cell or on the line below. */
+export function valuesLabelled(lines, label) {
+  const isLabel = (text) => label.test(text.replace(/\s*:$/, '').trim());
+  return lines.flatMap(({ text }, row) => {
+    const cells = text.split(/\t| \| /);
+    const below = lines[row + 1]?.text.split('\t') ?? [];
+    return cells.flatMap((cell, column) => {
+      const [, name, value] = /^([^:]{2,40}?)(?::| [-–] )\s*(.+)$/.exec(cell) ?? [];
+      if (name) return isLabel(name) ? value : [];
+      return isLabel(cell) ? ((cells[column + 1] ?? below[column])?.replace(/^:\s*/, '') ?? []) : [];
+    });
+  });
+}

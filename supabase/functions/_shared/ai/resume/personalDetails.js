@@ -1,0 +1,85 @@
+import { findSkills } from '../../rules/skills/index.js';
+import { namesAJob } from '../jobTitles.js';
+import { wordsOf } from '../prose.js';
+
+export const EMAIL = /[\w.+-]{1,64} ?@ ?[\w-]{1,63}(?:\.[\w-]{1,63})+/g;
+const LINK = /\b(?:https?:\/\/|www\.)\S+|\b[\w.-]{1,63}\.(?:com|org|io|me|dev)\/\S*/gi;
+const DIGIT_RUN = /\+?\(?\d[\d ().–/-]{6,18}\d/g;
+const YEARS = /\b(19|20)\d\d\b.*\b(19|20)\d\d\b/;
+const STREET =
+  /\b\d{1,5}[a-z]?,? (?:[\p{Lu}\d][\p{L}\d.]* ){1,3}(?:Street|St|Road|Rd|Avenue|Ave|Lane|Ln|Drive|Dr|Boulevard|Blvd|Way|Court|Ct|Close|Terrace|Crescent)\b[^|\t\n]*|\p{Lu}[\p{L}-]{1,30}(?:straße|strasse|str\.|weg|gasse) \d+[^|\t\n]*/gu;
+const PERSONAL_FACT =
+  /\b(?:date of birth|birth ?(?:date|day|place)|d\.?o\.?b\b|born(?= on| in|:| \d)|aged?(?=:? \d)|marital status|geburts\p{L}+|geboren|familienstand|(?:name|address|nationality|gender|sex|religion|pronouns)(?=\s*:|\t))[^|\n]*|\b\d\d[ -]years?[ -]old\b/giu;
+const NAME_SHAPED = /^\p{L}[\p{L}\p{M}.'’ -]*(,[\p{L}., -]{2,20})?$/u;
+const DOCUMENT_TITLE = /^(curriculum vitae|cv|r[eé]sum[eé]|lebenslauf)$/i;
+const PRIVATE_SECTIONS = new Set(['contact', 'interests']);
+const LONGEST_NAME_WORDS = 6;
+const FEWEST_PROSE_WORDS = 4;
+
+const isPhone = (run) =>
+  run.replace(/\D/g, '').length >= 8 && !YEARS.test(run) && !/^\d{1,3}([ .]000)+$/.test(run);
+
+export const hasPhone = (text) => (text.match(DIGIT_RUN) ?? []).some(isPhone);
+
+const firstCell = ({ text }) => text.split(/\t| [|·•–—-] /)[0];
+
+/** The person's name: the largest name-shaped text at the top, which a designer may have set on two lines. */
+function nameLinesIn(lines) {
+  const candidates = lines.filter(
+    (line) =>
+      line.section === 'header' &&
+      NAME_SHAPED.test(firstCell(line)) &&
+      !DOCUMENT_TITLE.test(firstCell(line)) &&
+      wordsOf(firstCell(line)).length <= LONGEST_NAME_WORDS,
+  );
+  const largest = Math.max(...candidates.map(({ size }) => size));
+  const [first, second] = candidates.filter(({ size }) => size === largest);
+  if (!first) return { name: '', nameLines: [] };
+  const nameLines =
+    second && [first, second].every(({ text }) => !/\s/.test(text)) ? [first, second] : [first];
+  return { name: nameLines.map(firstCell).join(' ').split(',')[0], nameLines };
+}
+
+export const withoutContactDetails = (text) =>
+  text
+    .replace(EMAIL, '')
+    .replace(LINK, '')
+    .replace(DIGIT_RUN, (run) => (isPhone(run) ? '' : run))
+    .replace(STREET, '')
+    .replace(PERSONAL_FACT, '')
+    .replace(/^[\s|·•,]+/, '')
+    .trim();
+
+// A lone first name goes only where it is plainly a person, so that Ruby keeps her Ruby skill.
+function namePattern(name) {
+  const parts = (name.match(/[\p{L}\p{M}]+/gu) ?? []).filter((part) => part.length > 1);
+  if (!parts.length) return /$^/g;
+  const part = `(?:${parts.join('|')})`;
+  const whole = `${part}(?:[ ,'’-]{1,2}(?:\\p{L}\\.? )?${part})+`;
+  const alone = `(?:mr|ms|mrs|dr)\\.? ${part}|${part}(?=['’]s| (?:is|has|was|brings)\\b|, \\p{L}\\.)|(?<=\\b(?:I am|I['’]m|name is) )${part}`;
+  return new RegExp(`(?<!\\p{L})(?:${whole}|${alone})(?!\\p{L})`, 'giu');
+}
+
+/** The lines that may be scored: no name, contact details, address or age. */
+export function withoutPersonalDetails(lines, otherNames = []) {
+  const { name, nameLines } = nameLinesIn(lines);
+  const patterns = [name, ...otherNames].map(namePattern);
+  const scrubbed = (line) => {
+    const text = nameLines.includes(line)
+      ? line.text.slice(firstCell(line).length).replace(/^\W+/, '')
+      : line.text;
+    return patterns.reduce((rest, pattern) => rest.replace(pattern, ''), withoutContactDetails(text)).trim();
+  };
+  return lines
+    .filter(({ section }) => !PRIVATE_SECTIONS.has(section))
+    .map((line) => ({ ...line, text: scrubbed(line) }))
+    .filter(({ text }) => /[\p{L}\d]/u.test(text));
+}
+
+/** Whether a line at the top is about work. The rest there is taken for an address or a handle. */
+export const isAboutWork = ({ text, section, isBullet }) =>
+  section !== 'header' ||
+  isBullet ||
+  namesAJob(text) ||
+  findSkills(text).length > 1 ||
+  (text.match(/\b\p{Ll}{2,}/gu) ?? []).length >= FEWEST_PROSE_WORDS;

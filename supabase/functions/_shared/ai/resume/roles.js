@@ -1,0 +1,108 @@
+import { namesAJob, withoutShouting } from '../jobTitles.js';
+import { placesIn } from '../places.js';
+import { shortened, wordsOf } from '../prose.js';
+import { dateRangeIn, singleDateIn } from './dateRanges.js';
+import { opensWithAVerb } from './statements.js';
+
+const LINES_ABOVE = 3;
+const LINES_BELOW = 2;
+const LONGEST_PART_WORDS = 9;
+const LONGEST_PART_CHARS = 80;
+const PART_BREAK = /[\t|·•()]|\s[-–—/@]\s|\s(?:at|bei|chez)\s|[,:](?! (?:Inc|LLC|Ltd)\b)\s/;
+const NOT_AN_EMPLOYER =
+  /^(remote|hybrid|on-?site|(full|part)[- ]time|contract|permanent|internship|current|present|company|employer|position|role|title|dates?|duration|location)$|^\d+ .*\b(hours?|years?|yrs?|months?|mos?)\b|\b(19|20)(\d\d|XX)\b|^\P{L}*$/iu;
+const STUDY = /\b(bachelor|master of|master['’]s|b\.?sc?|m\.?sc?|ph\.?d|diploma|degree)\b/i;
+
+/** Whether a line reads as a role's title, employer, place or dates, not as an account of the work. */
+function isCaption({ text, isBullet }) {
+  const smallWords = text.match(/(?<!\S)\p{Ll}{2,}/gu) ?? [];
+  const isSentence = /\p{Ll}{4}\.$/u.test(text) && smallWords.length > 1;
+  return (
+    !isBullet && !isSentence && smallWords.length <= 6 && !(opensWithAVerb(text) && smallWords.length > 1)
+  );
+}
+
+function partsOf(text, dates) {
+  const bare = [dates?.text, ...placesIn(text).map(([place]) => place)].reduce(
+    (rest, found) => (found && !namesAJob(found) ? rest.replace(found, '\t') : rest),
+    text,
+  );
+  return bare
+    .split(PART_BREAK)
+    .map((part) => part.replace(/^[\s,:–—-]+|[\s,:–—-]+$/g, ''))
+    .filter((part) => !NOT_AN_EMPLOYER.test(part) && wordsOf(part).length <= LONGEST_PART_WORDS);
+}
+
+function captionsFrom(lines, start, step, most, isFree) {
+  const found = [];
+  for (let place = start + step; found.length < most && isFree(lines[place]); place += step)
+    found.push(lines[place]);
+  return found;
+}
+
+/** Reads a role from the line that anchors it, or else from the captions above that line, or else below. */
+function roleAround(lines, place, dates, isFree) {
+  const groups = [
+    [lines[place]],
+    captionsFrom(lines, place, -1, LINES_ABOVE, isFree),
+    captionsFrom(lines, place, 1, LINES_BELOW, isFree),
+  ].map((group) =>
+    group.flatMap((line) =>
+      partsOf(line.text, dates).map((text, _, all) => ({ text, line, isAlone: all.length === 1 })),
+    ),
+  );
+  const titles =
+    groups.map((parts) => parts.filter(({ text }) => namesAJob(text))).find((found) => found.length) ?? [];
+  const title = titles.find(({ isAlone }) => isAlone) ?? titles[0];
+  const others = groups
+    .flat()
+    .filter((part) => part !== title && !(part.line === title?.line && namesAJob(part.text)));
+  const reach = [lines[place], title?.line, others[0]?.line]
+    .filter(Boolean)
+    .map((line) => lines.indexOf(line, Math.max(place - LINES_ABOVE, 0)));
+  const named = (part) => shortened(part?.text ?? '', LONGEST_PART_CHARS);
+  return {
+    title: withoutShouting(named(title)),
+    employer: named(others[0]),
+    dates,
+    captions: lines.slice(Math.min(...reach), Math.max(...reach) + 1),
+  };
+}
+
+function datesOf(line, now) {
+  if (isCaption(line)) return dateRangeIn(line.text, now) ?? singleDateIn(line.text, now);
+  // A bullet or a long line can still open a role: "Cashier, Corner Shop (2019–2021). Ran the till…"
+  const range = dateRangeIn(line.text, now);
+  if (!range) return null;
+  const lead = line.text.slice(0, line.text.indexOf(range.text));
+  return !lead || (namesAJob(lead) && isCaption({ text: lead })) ? range : null;
+}
+
+/** The work history in the order written, each `{ title, employer, dates, captions }`. */
+export function rolesIn(allLines, now) {
+  const isHeaded = allLines.some(({ section }) => section === 'experience');
+  const lines = allLines.filter(({ section }) =>
+    isHeaded ? section === 'experience' : !/education|projects|certifications/.test(section),
+  );
+  const dates = new Map(lines.map((line) => [line, datesOf(line, now)]));
+  const taken = new Set();
+  const isFree = (line) => line && isCaption(line) && !dates.get(line) && !taken.has(line);
+  const roles = [];
+  const readRolesAt = (isAnchor) =>
+    lines.forEach((line, place) => {
+      if (!isAnchor(line, place)) return;
+      const role = roleAround(lines, place, dates.get(line), isFree);
+      role.captions.forEach((caption) => taken.add(caption));
+      roles[place] = role;
+    });
+  readRolesAt((line) => dates.get(line));
+  const standsApart = (place) => !taken.has(lines[place - 1]) && !taken.has(lines[place + 1]);
+  if (isHeaded)
+    readRolesAt((line, place) => isFree(line) && standsApart(place) && partsOf(line.text).some(namesAJob));
+  return roles.filter(({ title, employer, captions }) =>
+    isHeaded ? title || employer : title && !captions.some(({ text }) => STUDY.test(text)),
+  );
+}
+
+/** "Nurse at St Mary's", or whichever half is known. */
+export const roleInWords = ({ title, employer }) => [title, employer].filter(Boolean).join(' at ');
