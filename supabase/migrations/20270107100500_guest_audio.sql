@@ -12,7 +12,7 @@ begin
 end $$;
 
 -- After the file is stored: gives it to whichever answer announced its hash, before closing or after.
--- Returns the keys that are in use or announced, so that replaced takes can be deleted.
+-- Also names the takes that have been replaced, for deletion.
 create function public.guest_attach_audio(p_token text, p_key text, p_writer integer, p_audio_hash text)
 returns jsonb language plpgsql set search_path = '' as $$
 declare
@@ -31,7 +31,9 @@ begin
     perform private.score_answer_afresh(attempt.id, question);
   end loop;
 
-  return jsonb_build_object('sync', private.sync_reply(attempt, hold.writer), 'wantedKeys', array(
+  return jsonb_build_object('sync', private.sync_reply(attempt, hold.writer), 'replacedKeys', array(
+    select jsonb_array_elements_text(private.files_in(array[attempt.id]) -> 'answer-audio')
+    except
     select unnest(array[audio_key, private.audio_key_for(attempt.id, audio_hash)]) from (
       select audio_key, audio_hash from public.attempt_answers where attempt_id = attempt.id
       union

@@ -19,7 +19,7 @@ language sql set search_path = '' as $$
   select private.schedule_photo_expiry(p_attempt_id);
 $$;
 
--- Before the file is stored: where it belongs, or null when it is already here or would be too late.
+-- Before the file is stored. A photo is not wanted when one of its kind is here, or it could miss the deletion.
 create function public.guest_announce_photo(p_token text, p_key text, p_kind text) returns jsonb
 language plpgsql set search_path = '' as $$
 declare
@@ -33,8 +33,7 @@ begin
   return jsonb_build_object(
     'sync', private.sync_reply(hold.attempt, hold.writer),
     'attemptId', checked.attempt_id,
-    'photoKey', case when not checked.photo_keys ? p_kind and checked.photos_expire_at > now() + interval '10 minutes'
-      then format('%s/%s.jpg', checked.attempt_id, p_kind) end
+    'isWanted', not checked.photo_keys ? p_kind and checked.photos_expire_at > now() + interval '10 minutes'
   );
 end $$;
 

@@ -4,11 +4,6 @@ import { dataOf, service } from '../_shared/supabase.js';
 export const storeFile = (bucket, key, bytes, contentType) =>
   dataOf(service.storage.from(bucket).upload(key, bytes, { contentType, upsert: true }));
 
-export async function keysOfAttempt(bucket, attemptId) {
-  const files = await dataOf(service.storage.from(bucket).list(attemptId, { limit: 1000 }));
-  return files.map(({ name }) => `${attemptId}/${name}`);
-}
-
 export async function removeFiles(bucket, keys) {
   if (keys.length) await dataOf(service.storage.from(bucket).remove(keys));
 }

@@ -3,7 +3,7 @@ import { AppError } from '../_shared/rules/appError.js';
 import { MAX_AUDIO_BYTES, MAX_AUDIO_SEC } from '../_shared/rules/guestLimits.js';
 import { dataOf, service } from '../_shared/supabase.js';
 import { string } from '../_shared/yup.js';
-import { keysOfAttempt, removeFiles, storeFile } from './attemptFiles.js';
+import { removeFiles, storeFile } from './attemptFiles.js';
 import { fields, guestAction } from './guestAction.js';
 
 const BUCKET = 'answer-audio';
@@ -48,13 +48,11 @@ async function uploadAudio({ input, file, sql }) {
   if (results[0].outcome === 'refused') return { ...announced.sync, results };
 
   await storeFile(BUCKET, audioKey, file, contentType);
-  // Listed before the wanted keys are read: every listed file was announced by then, so none in use is missed.
-  const storedKeys = await keysOfAttempt(BUCKET, audioKey.split('/')[0]);
-  const { sync, wantedKeys } = await sql('guest_attach_audio', { p_writer: writer, p_audio_hash: audioHash });
-  await removeFiles(
-    BUCKET,
-    storedKeys.filter((key) => !wantedKeys.includes(key)),
-  );
+  const { sync, replacedKeys } = await sql('guest_attach_audio', {
+    p_writer: writer,
+    p_audio_hash: audioHash,
+  });
+  await removeFiles(BUCKET, replacedKeys);
   return { ...sync, results };
 }
 

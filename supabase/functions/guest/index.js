@@ -19,6 +19,8 @@ serveActions(
     ...audioActions,
     ...photoActions,
     queueScoring: { caller: 'worker', input: object(), run: queueScoring },
+    // Shows that the function reaches the database, at the least cost that any call can have.
+    ping: { caller: 'worker', input: object(), run: async () => ({ database: await callSql('ping') }) },
   },
   { maxBytes: MAX_BODY_BYTES },
 );

@@ -3,18 +3,21 @@ import { MAX_PHOTO_BYTES } from '../_shared/rules/guestLimits.js';
 import { PHOTO_BUCKET, PHOTO_KINDS } from '../_shared/rules/identityPhotos.js';
 import { callSql } from '../_shared/supabase.js';
 import { object, string } from '../_shared/yup.js';
-import { keysOfAttempt, removeFiles, storeFile } from './attemptFiles.js';
+import { removeFiles, storeFile } from './attemptFiles.js';
 import { fields, guestAction } from './guestAction.js';
 
 const JPEG_START = [0xff, 0xd8, 0xff];
+
+const keyOf = (attemptId, kind) => `${attemptId}/${kind}.jpg`;
 
 async function uploadPhoto({ input, file, sql }) {
   if (file.length > MAX_PHOTO_BYTES) throw new AppError('too_large', 'A photo can be at most 2 MB.', 413);
   if (JPEG_START.some((byte, place) => file[place] !== byte)) {
     throw new AppError('bad_file', 'A photo must be a JPEG picture.');
   }
-  const { sync, attemptId, photoKey } = await sql('guest_announce_photo', { p_kind: input.kind });
-  if (photoKey) {
+  const { sync, attemptId, isWanted } = await sql('guest_announce_photo', { p_kind: input.kind });
+  if (isWanted) {
+    const photoKey = keyOf(attemptId, input.kind);
     await storeFile(PHOTO_BUCKET, photoKey, file, 'image/jpeg');
     await callSql('attach_identity_photo', {
       p_attempt_id: attemptId,
@@ -26,7 +29,10 @@ async function uploadPhoto({ input, file, sql }) {
 }
 
 async function expirePhotos({ input }) {
-  await removeFiles(PHOTO_BUCKET, await keysOfAttempt(PHOTO_BUCKET, input.attemptId));
+  await removeFiles(
+    PHOTO_BUCKET,
+    PHOTO_KINDS.map((kind) => keyOf(input.attemptId, kind)),
+  );
 }
 
 export const photoActions = {

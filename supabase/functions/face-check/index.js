@@ -1,0 +1,44 @@
+import decodeJpeg from 'npm:@jsquash/jpeg@2.2.0/decode';
+import { imageDimensionsFromData } from 'npm:image-dimensions@2.6.0';
+import { PHOTO_BUCKET, PHOTO_SIDE_PX } from '../_shared/rules/identityPhotos.js';
+import { serveActions } from '../_shared/serveActions.js';
+import { callSql } from '../_shared/supabase.js';
+import { object, string } from '../_shared/yup.js';
+import { download } from './download.js';
+import { faceLibrary } from './faceLibrary.js';
+import { compareFaces } from './faces.js';
+import { isSamePicture } from './pixels.js';
+
+const MIN_SIDE_PX = 64;
+// A small file can unpack into more pixels than a function has memory for.
+const MAX_SIDE_PX = PHOTO_SIDE_PX * 1.5;
+
+/** A stored photo's pixels, or null if it is damaged or of a size that the app never sends. */
+async function readPhoto(key) {
+  const bytes = new Uint8Array(await (await download(PHOTO_BUCKET, key)).arrayBuffer());
+  const { width, height } = imageDimensionsFromData(bytes) ?? {};
+  if (![width, height].every((side) => side >= MIN_SIDE_PX && side <= MAX_SIDE_PX)) return null;
+  const image = await decodeJpeg(bytes.buffer, { preserveOrientation: true }).catch(() => null);
+  // ImageData's fields are getters, which are slow in a loop over pixels.
+  return image && { data: image.data, width: image.width, height: image.height };
+}
+
+async function findingFor(keys) {
+  const id = await readPhoto(keys.id);
+  const selfie = await readPhoto(keys.selfie);
+  if (!id || !selfie) return 'unavailable';
+  if (isSamePicture(id, selfie)) return 'same_picture';
+  return compareFaces(await faceLibrary(), { id, selfie });
+}
+
+async function compare({ input }) {
+  const attempt = { p_attempt_id: input.attemptId };
+  const keys = await callSql('identity_photo_keys', attempt);
+  const finding = keys.id && keys.selfie ? await findingFor(keys) : 'unavailable';
+  await callSql('record_face_finding', { ...attempt, p_finding: finding });
+  return { finding };
+}
+
+serveActions({
+  compare: { caller: 'worker', input: object({ attemptId: string().uuid().required() }), run: compare },
+});
