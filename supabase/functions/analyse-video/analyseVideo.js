@@ -27,11 +27,15 @@ const judgeSpeech = {
   },
 };
 
+/** Read as a stream, because a reply's own blob() holds several copies of a 50 MB file at once. */
+async function download(mediaKey) {
+  const stream = await dataOf(service.storage.from('videos').download(mediaKey).asStream());
+  return new Blob(await Array.fromAsync(stream, (chunk) => new Blob([chunk])));
+}
+
 export async function analyseVideo({ ownerId, mediaKey, question }) {
   const transcribe = await transcriber(ownerId);
-  const { audio, durationSec } = await readRecording(
-    await dataOf(service.storage.from('videos').download(mediaKey)),
-  );
+  const { audio, durationSec } = await readRecording(await download(mediaKey));
   const { transcript, engine: transcriptionEngine = null } = audio ? await transcribe(audio) : {};
   if (!transcript) return { durationSec, analysis: { ...SILENCE, transcriptionEngine } };
 

@@ -34,13 +34,16 @@ async function copyTrack(track) {
   return new Blob([output.target.buffer], { type: format.mimeType.replace('video', 'audio') });
 }
 
+const lengthOf = async (track) =>
+  (await track.computeDuration()) - Math.max(0, await track.getFirstTimestamp());
+
 /** A video's true length, and its sound alone (null if it has none), which is small enough for any endpoint. */
 export async function readRecording(video) {
   const input = new Input({ source: new BlobSource(video), formats: [MP4, QTFF, WEBM, MATROSKA] });
   try {
     const track = await input.getPrimaryAudioTrack();
     const audio = track && (await copyTrack(track));
-    const durationSec = (await input.computeDuration()) - Math.max(0, await input.getFirstTimestamp());
+    const durationSec = Math.max(...(await Promise.all((await input.getTracks()).map(lengthOf))));
     if (!(durationSec > 0)) throw new RangeError('The video has no length.');
     return { audio, durationSec };
   } catch {

@@ -1,7 +1,7 @@
 import { findSkills } from '../_shared/rules/skills/index.js';
 import { likenessAmong, termsOf } from '../_shared/scoring/terms.js';
 
-const TERMS_IN_A_FULL_ANSWER = 40;
+const TERMS_IN_A_FULL_ANSWER = 60;
 const MET_FROM = 0.6;
 
 const ASKING_TERMS = new Set(
@@ -36,8 +36,8 @@ const detail = ({ speech }) => termsOf(speech).length / TERMS_IN_A_FULL_ANSWER;
 const FOR_AN_ANSWER = [
   { name: 'the question’s topic', points: 30, share: topicShare },
   { name: 'detail', points: 25, share: detail },
-  { name: 'their own actions', points: 20, share: mentions(OWN_ACTIONS, 3) },
-  { name: 'reasons or results', points: 15, share: mentions(OUTCOMES, 2) },
+  { name: 'their own actions', points: 20, share: mentions(OWN_ACTIONS, 4) },
+  { name: 'outcomes', points: 15, share: mentions(OUTCOMES, 3) },
   { name: 'figures', points: 10, share: mentions(FIGURES, 1) },
 ];
 

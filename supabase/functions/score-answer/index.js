@@ -6,13 +6,15 @@ import { object, string } from '../_shared/yup.js';
 import { scoreAnswer } from './scoreAnswer.js';
 
 // One call stays inside a function's CPU allowance and the task's lease. The task comes round for the rest.
-const ANSWERS_PER_CALL = 17;
+const ANSWERS_PER_CALL = 20;
+const CHARS_PER_CALL = 50_000;
 const START_ANSWERS_FOR_MS = 8000;
 
 async function scoreAttempt(attemptId) {
   const stopAt = Date.now() + START_ANSWERS_FOR_MS;
   const batch = await callSql('answers_to_score', { p_attempt_id: attemptId, p_limit: ANSWERS_PER_CALL });
   let left = batch.pendingCount;
+  let charsRead = 0;
   for (const answer of batch.answers) {
     const outcome = await scoreAnswer(batch.recruiterId, answer).then(
       (result) => ({ status: 'done', ...result }),
@@ -24,7 +26,8 @@ async function scoreAttempt(attemptId) {
       p_outcome: outcome,
     });
     left -= 1;
-    if (Date.now() > stopAt) break;
+    charsRead += answer.value?.length ?? 0;
+    if (charsRead >= CHARS_PER_CALL || Date.now() > stopAt) break;
   }
   return left ? { waitSec: 1 } : {};
 }
