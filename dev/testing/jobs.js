@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { must } from './calls.js';
 
 const FRONTEND_JOB = {
@@ -20,3 +21,6 @@ export const newJob = (recruiter, columns) =>
       .select()
       .single(),
   );
+
+/** A word that no other test's jobs have, to search for. */
+export const uniqueWord = () => `Z${randomInt(36 ** 7, 36 ** 8).toString(36)}x`;

@@ -8,3 +8,6 @@ export const EDUCATION_LABELS = {
 };
 
 export const EDUCATION_OPTIONS = Object.entries(EDUCATION_LABELS).map(([value, label]) => ({ value, label }));
+
+/** The same levels, as a job asks for them. */
+export const EDUCATION_ASKED = { ...EDUCATION_LABELS, none: 'None required' };

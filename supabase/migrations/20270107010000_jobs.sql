@@ -91,7 +91,7 @@ $$;
 -- Candidates have no policy: they read jobs through functions that leave the interview questions out.
 -- The app chooses a new job's id and upserts, so that a save sent twice makes one job.
 alter table public.jobs enable row level security;
-grant select, delete,
+grant select,
   insert (id, title, description, skills, location, remote, education_level,
     salary_min, salary_max, salary_period, currency, status, source),
   update (id, title, description, skills, location, remote, education_level,
@@ -105,5 +105,3 @@ create policy "Recruiters post their own jobs" on public.jobs
 create policy "Recruiters edit their own jobs" on public.jobs
   for update to authenticated
   using (recruiter_id = (select auth.uid()) and (select private.caller_is('recruiter')));
-create policy "Recruiters delete their own drafts" on public.jobs
-  for delete to authenticated using (recruiter_id = (select auth.uid()) and status = 'draft');

@@ -35,10 +35,8 @@ begin
     limit page_size + 1
   ) job,
   lateral (
-    select count(*) as total, count(*) filter (where stage = 'Pending') as pending
-    from public.applications
-    where job_id = job.id
-      and candidate_id not in (select id from public.users where deletion_requested_at is not null)
+    select coalesce(sum(total), 0) as total, coalesce(sum(total) filter (where stage = 'Pending'), 0) as pending
+    from private.stage_counts where job_id = job.id
   ) applicants;
 
   return jsonb_build_object(
@@ -52,3 +50,20 @@ begin
   );
 end $$;
 grant execute on function public.job_postings to authenticated;
+
+create function public.delete_draft_job(p_id uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  caller uuid := private.require_caller('recruiter');
+  job_status public.job_status := (select status from public.jobs where id = p_id and recruiter_id = caller for update);
+begin
+  if job_status is null then
+    perform private.refuse(404, 'not_found', 'This job is no longer available.');
+  elsif job_status <> 'draft' then
+    perform private.refuse(409, 'job_published', 'A published job cannot be deleted. Close it instead.');
+  elsif exists (select from public.assessments where job_id = p_id) then
+    perform private.refuse(409, 'job_in_use', 'An assessment and its results belong to this draft, so it has to stay.');
+  end if;
+  delete from public.jobs where id = p_id;
+end $$;
+grant execute on function public.delete_draft_job to authenticated;

@@ -6,7 +6,7 @@ begin
   select left(parts[1], 40), ordinal
   from regexp_matches(
     replace(private.fold(p_text), '''', ''),
-    '\.net\M|[%\u3041-\u9fff]|\w&\w\M|[^[:space:][:punct:]\u3041-\u9fff]+(?:\+\+|#)?', 'g'
+    '\.net\M|[%\u3041-\u9fff]|\w&\w\M|[^[:space:][:punct:]$£€+<=>^`|~\u3041-\u9fff]+(?:\+\+|#)?', 'g'
   ) with ordinality as matched (parts, ordinal);
 end $$;
 

@@ -1,0 +1,74 @@
+import { string } from 'yup';
+import { JOB_LIMITS } from './jobLimits';
+
+const SYMBOLS = { USD: '$', EUR: '€', GBP: '£', INR: '₹' };
+const MULTIPLES = { '': 1, k: 1e3, m: 1e6 };
+const CURRENCY_MARK = /[$€£¥₹]|^[a-z]{3}|[a-z]{3}$|[.,]-$/g;
+// A point or comma before three digits groups thousands, as in 50.000 and 1,20,000. Any other starts the cents.
+const AMOUNT = /^(\d{1,3}(?:[.,]\d{2,3})*[.,]\d{3}(?![km])|\d+)(?:[.,](\d{1,3}))?([km]?)$/;
+
+export const PERIOD_WORDS = { year: 'a year', month: 'a month', hour: 'an hour' };
+
+/** The number in "50k", "50,000", "50 000" or "€18,50": null when blank, and NaN when it is none. */
+export function parseAmount(text = '') {
+  if (!text.trim()) return null;
+  const bare = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s'’_]/g, '')
+    .replace(CURRENCY_MARK, '');
+  const [, whole, cents = '0', multiple] = AMOUNT.exec(bare) ?? [];
+  if (!whole) return NaN;
+  return Math.round(Number(`${whole.replace(/\D/g, '')}.${cents}`) * MULTIPLES[multiple] * 100) / 100;
+}
+
+/** "58,000", "18.50", or '' for no amount. */
+export const formatAmount = (amount) =>
+  amount?.toLocaleString('en', { minimumFractionDigits: Number.isInteger(amount) ? 0 : 2 }) ?? '';
+
+const shortAmount = (amount) =>
+  amount >= 1e4 && amount < 1e6 && amount % 100 === 0 ? `${amount / 1000}k` : formatAmount(amount);
+
+/** "€65k–85k", "From CHF 40 an hour", or null when there is no amount. */
+export function formatSalary({ salaryMin, salaryMax, salaryPeriod = 'year', currency }) {
+  if (salaryMin === null && salaryMax === null) return null;
+  const symbol = SYMBOLS[currency] ?? (currency ? `${currency}\u00a0` : '');
+  const period = salaryPeriod === 'year' ? '' : ` ${PERIOD_WORDS[salaryPeriod]}`;
+  if (salaryMax === null) return `From ${symbol}${shortAmount(salaryMin)}${period}`;
+  if (salaryMin === null) return `Up to ${symbol}${shortAmount(salaryMax)}${period}`;
+  return `${symbol}${[...new Set([salaryMin, salaryMax])].map(shortAmount).join('–')}${period}`;
+}
+
+const amountField = string()
+  .test('amount', 'Enter an amount like 50,000 or 50k.', (text) => !Number.isNaN(parseAmount(text)))
+  .test(
+    'size',
+    `Enter at most ${formatAmount(JOB_LIMITS.maxSalary)}.`,
+    (text) => !(parseAmount(text) > JOB_LIMITS.maxSalary),
+  );
+
+/** The rules of a typed salary range, in a job and in a search. */
+export const salaryFields = {
+  salaryMin: amountField,
+  salaryMax: amountField.test('order', (text, { parent, createError }) => {
+    const [least, most] = [parent.salaryMin, text].map(parseAmount);
+    if (most === null || !(least > most)) return true;
+    return createError({ message: `The maximum must be at least ${formatAmount(least)}.` });
+  }),
+  currency: string()
+    .trim()
+    .uppercase()
+    .matches(/^[A-Z]{3}$/, { message: 'Enter three letters, such as CAD.', excludeEmptyString: true }),
+};
+
+/** A form's values with the salary as numbers, and the other way round. */
+export const withSalaryRead = (values) => ({
+  ...values,
+  salaryMin: parseAmount(values.salaryMin),
+  salaryMax: parseAmount(values.salaryMax),
+});
+export const withSalaryTyped = (values) => ({
+  ...values,
+  salaryMin: formatAmount(values.salaryMin),
+  salaryMax: formatAmount(values.salaryMax),
+});

@@ -1,0 +1,28 @@
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { searchFilters } from '../domain/jobSearch';
+import { readJobDetail, searchJobs } from '../services/jobSearch';
+import { usePagedRead, useRead } from './useRead';
+
+const SEARCHES = 'job-search';
+
+export const useJobSearch = (search) =>
+  usePagedRead({
+    queryKey: [SEARCHES, search],
+    queryFn: ({ pageParam }) => searchJobs(searchFilters(search), pageParam),
+    placeholderData: keepPreviousData,
+  });
+
+function listedJob(client, jobId) {
+  const pages = client.getQueriesData({ queryKey: [SEARCHES] }).flatMap(([, data]) => data?.pages ?? []);
+  for (const { rows, ownSkills } of pages.reverse()) {
+    const job = rows.find(({ id }) => id === jobId);
+    if (job) return { ...job, ownSkills };
+  }
+}
+
+/** Until the description arrives, and with no connection, `job` is what a search showed of it. */
+export function useJobDetail(jobId) {
+  const client = useQueryClient();
+  const query = useRead({ queryKey: ['job-detail', jobId], queryFn: () => readJobDetail(jobId) });
+  return { query, job: query.data ?? listedJob(client, jobId) };
+}

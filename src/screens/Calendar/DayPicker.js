@@ -1,0 +1,109 @@
+import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isToday } from 'date-fns/isToday';
+import { StyleSheet, View } from 'react-native';
+import { Block } from '../../components/Block';
+import { IconButton } from '../../components/IconButton';
+import { LinkButton } from '../../components/LinkButton';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touch } from '../../components/Touch';
+import { WarmFill } from '../../components/WarmFill';
+import { weeksOfMonth } from '../../domain/calendar';
+import { colors, radius, space } from '../../styles/theme';
+import { formatMonth, formatWholeDay } from './dayNames';
+
+const WEEKDAY_LETTERS = [...'MTWTFSS'];
+const STEPS = { month: { noun: 'month', add: addMonths }, week: { noun: 'day', add: addDays } };
+
+function DayCell({ day, isChosen, isBusy, onPress }) {
+  const Circle = isChosen ? WarmFill : View;
+  const ownTone = isToday(day) ? 'gold' : 'text';
+  return (
+    <Touch
+      role="radio"
+      label={`${formatWholeDay(day)}${isBusy ? ', has interviews' : ''}`}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <Circle style={[styles.circle, isToday(day) && !isChosen && styles.today]}>
+        <Text
+          variant="value"
+          tone={isChosen ? 'deep' : ownTone}
+          maxFontSizeMultiplier={1.6}
+          style={styles.number}
+        >
+          {day.getDate()}
+        </Text>
+      </Circle>
+      <View style={[styles.dot, isBusy && styles.busy]} />
+    </Touch>
+  );
+}
+
+/** The month around `day`, or with the `span` 'week' only its week. */
+export function DayPicker({ day, span, busyDays = [], onChange }) {
+  const { noun, add } = STEPS[span];
+  const isChosen = (other) => isSameDay(other, day);
+  const weeks = weeksOfMonth(day).filter((week) => span === 'month' || week.some(isChosen));
+  return (
+    <Block style={styles.picker}>
+      <Row>
+        <IconButton icon={mdiChevronLeft} label={`Previous ${noun}`} onPress={() => onChange(add(day, -1))} />
+        <Text variant="heading" aria-live="polite" center grow>
+          {formatMonth(day)}
+        </Text>
+        <IconButton icon={mdiChevronRight} label={`Next ${noun}`} onPress={() => onChange(add(day, 1))} />
+      </Row>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAY_LETTERS.map((letter, index) => (
+          <Text key={index} variant="label" center grow>
+            {letter}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label="Day">
+        {weeks.map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map((cell, column) =>
+              cell ? (
+                <DayCell
+                  key={column}
+                  day={cell}
+                  isChosen={isChosen(cell)}
+                  isBusy={busyDays.includes(cell.getDate())}
+                  onPress={() => onChange(cell)}
+                />
+              ) : (
+                <View key={column} style={styles.cell} />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+      {!weeks.flat().some((cell) => isToday(cell)) && (
+        <LinkButton label="Back to today" onPress={() => onChange(new Date())} />
+      )}
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.sm },
+  week: { flexDirection: 'row' },
+  cell: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2, borderRadius: radius.key },
+  circle: {
+    minWidth: 36,
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  number: { flexShrink: 0, maxWidth: undefined },
+  today: { backgroundColor: colors.raised },
+  dot: { width: 6, height: 6, borderRadius: radius.pill },
+  busy: { backgroundColor: colors.gold },
+});

@@ -1,0 +1,67 @@
+import { randomUUID } from 'expo-crypto';
+import { FormikProvider } from 'formik';
+import { useState } from 'react';
+import { RestoredNotice } from '../../components/RestoredNotice';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { useToast } from '../../context/ToastContext';
+import { BLANK_JOB, jobSchema } from '../../domain/jobForm';
+import { withSalaryRead, withSalaryTyped } from '../../domain/salary';
+import { useKeptForm } from '../../hooks/useKeptForm';
+import { useSaveJob } from '../../hooks/useRecruiterJobs';
+import { DraftPanel } from './DraftPanel';
+import { JobFields, TitleField } from './JobFields';
+import { ReplaceSheet } from './ReplaceSheet';
+import { SaveButtons } from './SaveButtons';
+import { UploadPanel } from './UploadPanel';
+import { useFilling } from './useFilling';
+
+const MODES = [
+  { value: 'manual', label: 'Manual' },
+  { value: 'upload', label: 'Upload JD' },
+  { value: 'ai', label: 'AI Draft' },
+];
+
+const valuesFor = (job, lastCurrency) => ({
+  ...BLANK_JOB,
+  ...(job ? withSalaryTyped(job) : { id: randomUUID(), currency: lastCurrency ?? BLANK_JOB.currency }),
+});
+
+export function JobForm({ header, job, draft, lastCurrency, onSaved }) {
+  const toast = useToast();
+  const saving = useSaveJob();
+  const { form, isRestored, startOver } = useKeptForm(draft, () => valuesFor(job, lastCurrency), {
+    validationSchema: jobSchema,
+  });
+  const [mode, setMode] = useState(form.values.keyPoints ? 'ai' : 'manual');
+  const filling = useFilling(form);
+  const isPublished = Boolean(job) && job.status !== 'draft';
+
+  // Only publishing sends a status, so that saving never reopens a job that was closed meanwhile.
+  function save(values, isPublishing) {
+    const fields = { ...withSalaryRead(jobSchema.cast(values)), status: isPublishing ? 'open' : undefined };
+    saving.mutate(fields, {
+      onSuccess(saved) {
+        toast(isPublishing ? 'Job published' : `${saved.status === 'draft' ? 'Draft' : 'Changes'} saved`);
+        onSaved(saved);
+      },
+    });
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        header={header}
+        footer={<SaveButtons isPublished={isPublished} saving={saving} onSave={save} />}
+      >
+        <Segments label="How to write the job" options={MODES} value={mode} onChange={setMode} />
+        {isRestored && <RestoredNotice onDiscard={startOver} />}
+        {mode === 'upload' && <UploadPanel filling={filling} />}
+        <TitleField />
+        {mode === 'ai' && <DraftPanel filling={filling} />}
+        <JobFields />
+      </Screen>
+      {filling.question && <ReplaceSheet {...filling.question} />}
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,2 @@
+/** "the title, skills and salary" */
+export const nameParts = (parts) => `the ${parts.join(', ').replace(/, ([^,]+)$/, ' and $1')}`;

@@ -1,0 +1,89 @@
+import { mdiTuneVariant } from '@mdi/js';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Disc } from '../../components/Disc';
+import { PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { Touch } from '../../components/Touch';
+import { hasFilters, NO_FILTERS } from '../../domain/jobSearch';
+import { useJobSearch } from '../../hooks/useJobSearch';
+import { radius, space } from '../../styles/theme';
+import { countOf } from '../../utils/words';
+import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
+import { JobCard } from './JobCard';
+
+function describeCount({ data, hasNextPage, isPlaceholderData }) {
+  if (isPlaceholderData) return 'Searching…';
+  const { total } = data.pages[0];
+  const loaded = data.pages.flatMap((page) => page.rows).length;
+  return total === null && hasNextPage ? `${loaded}+ open jobs` : countOf(total ?? loaded, 'open job');
+}
+
+export function Results({ lastSearch, onSearched }) {
+  const [search, setSearch] = useState({ keyword: '', ...NO_FILTERS, ...lastSearch });
+  const [openFilter, setOpenFilter] = useState(null);
+  const query = useJobSearch(search);
+  const change = (changes) => setSearch((current) => ({ ...current, ...changes }));
+
+  useEffect(() => {
+    onSearched(search);
+  }, [search, onSearched]);
+
+  const header = (
+    <>
+      <Row>
+        <SearchField
+          grow
+          label="Search jobs"
+          placeholder="Title or skill"
+          value={search.keyword}
+          onChange={(keyword) => change({ keyword })}
+        />
+        <Touch label="All filters" onPress={() => setOpenFilter('all')} style={styles.filters}>
+          <Disc icon={mdiTuneVariant} size={48} />
+        </Touch>
+      </Row>
+      <FilterChips search={search} onOpen={setOpenFilter} />
+      {query.data && (
+        <Text variant="label" role="status" style={styles.count}>
+          {describeCount(query)}
+        </Text>
+      )}
+    </>
+  );
+
+  function describeEmpty() {
+    if (hasFilters(search)) {
+      const action = { label: 'Clear filters', onPress: () => change(NO_FILTERS) };
+      return { message: 'No open job fits these filters.', action };
+    }
+    if (search.keyword) {
+      const action = { label: 'Show all jobs', onPress: () => change({ keyword: '' }) };
+      return { message: 'No open job has these words.', action };
+    }
+    return { message: 'No jobs are open yet.', action: { label: 'Check again', onPress: query.refetch } };
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        noun="jobs"
+        header={header}
+        empty={describeEmpty()}
+        renderRow={(job) => <JobCard job={job} ownSkills={query.data.pages[0].ownSkills} />}
+      />
+      {openFilter && (
+        <FilterSheet part={openFilter} search={search} onApply={change} onClose={() => setOpenFilter(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { borderRadius: radius.pill },
+  count: { paddingLeft: space.sm },
+});
