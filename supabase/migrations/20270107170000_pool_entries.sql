@@ -8,14 +8,15 @@ create table private.pool_entries (
   created_at timestamptz not null,
   experience_years numeric not null,
   folded_skills text[] not null,
-  words tsvector not null
+  words text not null
 );
 create index pool_entries_by_recruiter on private.pool_entries (recruiter_id, created_at, application_id);
 create index pool_entries_by_stage on private.pool_entries (recruiter_id, stage, created_at, application_id);
 create index pool_entries_by_job on private.pool_entries (job_id, created_at, application_id);
 create index pool_entries_by_years on private.pool_entries (recruiter_id, experience_years);
 create index pool_entries_by_skill on private.pool_entries using gin (folded_skills) with (fastupdate = off);
-create index pool_entries_by_word on private.pool_entries using gin (words) with (fastupdate = off);
+create index pool_entries_by_word on private.pool_entries
+  using gin (words extensions.gin_trgm_ops) with (fastupdate = off);
 alter table private.pool_entries enable row level security;
 
 -- "O'Brien-Díaz, C++" is obrien, diaz and c++: all punctuation splits but + and #, which the built-in parser drops.
@@ -46,9 +47,9 @@ begin
   insert into private.pool_entries
   select id, recruiter_id, job_id, stage, created_at, experience_years,
     array(select distinct private.fold(skill) from unnest(profile_skills || resume_skills) skill),
-    array_to_tsvector(private.pool_words(concat_ws(
+    ' ' || array_to_string(private.pool_words(concat_ws(
       ' ', name, translate(name, '''’', '  '), headline, array_to_string(profile_skills || resume_skills, ' ')
-    )))
+    )), ' ')
   from public.applications join private.applicant_facts on application_id = id
   where id = any (p_application_ids)
     and deletion_requested_at is null and job_id is not null and recruiter_id is not null;

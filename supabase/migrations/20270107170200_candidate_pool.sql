@@ -1,9 +1,11 @@
 create index applications_by_fit on public.applications (job_id, coalesce(ai_fit_score, -1), created_at, id);
 
--- Every word, as the start of a word. Null for text with no words in it.
-create function private.pool_query(p_text text) returns tsquery
-language sql immutable set search_path = '' as $$
-  select string_agg(quote_literal(word) || ':*', ' & ')::tsquery from unnest(private.pool_words(p_text)) word
+-- A condition: every word of the text starts one of the entry's words. A word holds none of LIKE's wildcards.
+-- Text search would do too, but it takes any prefix for a common one, and walks the whole pool to find one name.
+create function private.pool_search(p_text text) returns text
+language sql stable set search_path = '' as $$
+  select coalesce(string_agg(format('entry.words like %L', '% ' || word || '%'), ' and '), 'false')
+  from unnest(private.pool_words(p_text)) word
 $$;
 
 -- The pool's filters as a condition on `entry`, a row of pool_entries. It holds only the filters
@@ -36,10 +38,8 @@ begin
       || format('entry.folded_skills @> %L', array(select private.fold(skill) from unnest(wanted.skills) skill));
   end if;
   if btrim(wanted.search) <> '' then
-    conditions := conditions || format(
-      'entry.words @@ %L::tsquery',
-      private.pool_query(wanted.search) || private.pool_query(coalesce(wanted."searchedSkill", wanted.search))
-    );
+    conditions := conditions
+      || format('((%s) or (%s))', private.pool_search(wanted.search), private.pool_search(wanted."searchedSkill"));
   end if;
   return array_to_string(conditions, ' and ');
 end $$;
