@@ -143,7 +143,7 @@ test('an applicant who has done everything', async ({ newPhone }) => {
 
   const page = await newPhone({ account: recruiter });
   await page.goto(`/pool/${id}`);
-  await pictureWhen(page, button(page, 'Open the resume'), 'candidate-detail');
+  await pictureWhen(page, button(page, 'Open resume'), 'candidate-detail');
   await tab(page, 'Videos').click();
   await picture(page, 'candidate-detail-videos');
   await expect(shown(page, /^(Late|A take was interrupted)$/)).toHaveCount(2);

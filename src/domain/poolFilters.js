@@ -6,7 +6,7 @@ export const MAX_SEARCH_CHARS = 120;
 const SKILL_SEPARATOR = '\n';
 
 /** The pool's filters from its route's params. What makes no sense in a typed address is left out. */
-export const filtersFromParams = ({ search, skills, minYears, jobId, stage } = {}) => ({
+export const filtersFromParams = ({ search, skills, minYears, jobId, stage }) => ({
   search: search?.trim().slice(0, MAX_SEARCH_CHARS) || undefined,
   skills: skills ? skills.split(SKILL_SEPARATOR) : undefined,
   minYears: Number(minYears) > 0 ? Number(minYears) : undefined,
@@ -15,7 +15,7 @@ export const filtersFromParams = ({ search, skills, minYears, jobId, stage } = {
 });
 
 export const paramsFromFilters = ({ search, skills, minYears, jobId, stage }) => ({
-  search: search?.trim() || undefined,
+  search: search || undefined,
   skills: skills?.join(SKILL_SEPARATOR) || undefined,
   minYears: minYears ? String(minYears) : undefined,
   jobId,

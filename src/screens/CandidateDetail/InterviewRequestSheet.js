@@ -1,13 +1,15 @@
 import { mdiInformationOutline } from '@mdi/js';
-import { FormikProvider, useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { FormikProvider } from 'formik';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/Choice';
 import { DateTimeField } from '../../components/DateTimeField';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
+import { RestoredNotice } from '../../components/RestoredNotice';
 import { Sheet } from '../../components/Sheet';
 import { defaultDueDate, interviewRequestSchema } from '../../domain/interviewRequestForm';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { isOpenInterview, isSubmitted } from './progress';
 import { QuestionFields } from './QuestionFields';
 
@@ -19,18 +21,16 @@ export function InterviewRequestSheet({ applicant, draft, saving, onConfirm, onC
   const [isAsking, setAsking] = useState(!isOptional);
   const usualQuestions = open?.questions ?? applicant.interview_questions;
 
-  const form = useFormik({
-    initialValues: { questions: (!isStarted && draft.stored) || usualQuestions, dueAt: defaultDueDate() },
-    validationSchema: interviewRequestSchema,
-    async onSubmit(interview) {
-      if (await onConfirm(interview)) draft.discard();
+  const { form, isRestored, startOver } = useKeptForm(
+    isStarted ? { ...draft, stored: null } : draft,
+    () => ({ questions: usualQuestions, dueAt: defaultDueDate() }),
+    {
+      validationSchema: interviewRequestSchema,
+      async onSubmit(interview) {
+        if (await onConfirm(interview)) draft.discard();
+      },
     },
-  });
-  const { keep } = draft;
-  const { dirty, values } = form;
-  useEffect(() => {
-    if (dirty) keep(values.questions);
-  }, [keep, dirty, values.questions]);
+  );
 
   const footer = (
     <>
@@ -64,9 +64,10 @@ export function InterviewRequestSheet({ applicant, draft, saving, onConfirm, onC
       )}
       {isAsking && (
         <FormikProvider value={form}>
+          {isRestored && <RestoredNotice onDiscard={startOver} />}
           <DateTimeField
             label="Due"
-            value={values.dueAt}
+            value={form.values.dueAt}
             earliest={new Date()}
             error={form.errors.dueAt}
             onChange={(dueAt) => form.setFieldValue('dueAt', dueAt)}

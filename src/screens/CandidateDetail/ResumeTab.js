@@ -1,13 +1,12 @@
 import { mdiCheck, mdiFileDocumentOutline } from '@mdi/js';
 import { Badge } from '../../components/Badge';
 import { Block } from '../../components/Block';
-import { Button } from '../../components/Button';
 import { Disc } from '../../components/Disc';
 import { EngineNote } from '../../components/EngineNote';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { Fact } from '../../components/Fact';
 import { ListBlock } from '../../components/ListBlock';
 import { ListRow } from '../../components/ListRow';
+import { ResumeRow } from '../../components/ResumeRow';
 import { Row } from '../../components/Row';
 import { ScoreRing } from '../../components/ScoreRing';
 import { Section } from '../../components/Section';
@@ -19,30 +18,20 @@ import { formatExperience } from '../../utils/experience';
 
 const NOT_GIVEN = 'Not given';
 
-function ResumeFile({ fileKey: key, name }) {
+function ResumeFile({ resume }) {
   const opening = useOpenResume();
-  const open = key && (
-    <Button
-      compact
-      kind="second"
-      label="Open"
-      spokenLabel="Open the resume"
-      busy={opening.isPending}
-      onPress={() => opening.mutate({ key, name })}
-    />
-  );
   return (
-    <>
-      <Block>
+    <Block>
+      {resume.key ? (
+        <ResumeRow resume={resume} subtitle="Sent on applying" opening={opening} />
+      ) : (
         <ListRow
           leading={<Disc plain icon={mdiFileDocumentOutline} />}
-          title={key ? name : 'No resume'}
-          subtitle={key ? 'Sent on applying' : 'They applied with their profile and video'}
-          action={open}
+          title="No resume"
+          subtitle="They applied with their profile and video"
         />
-      </Block>
-      <ErrorNotice error={opening.error} />
-    </>
+      )}
+    </Block>
   );
 }
 
@@ -83,7 +72,7 @@ export function ResumeTab({ applicant }) {
           <EngineNote verb="Scored" engine={applicant.fit_engine} />
         </Block>
       )}
-      <ResumeFile fileKey={applicant.resume_key} name={applicant.resume_name} />
+      <ResumeFile resume={{ key: applicant.resume_key, name: applicant.resume_name }} />
       <Skills skills={applicant.skills} jobSkills={applicant.job_skills} />
       <Section title="Profile">
         <ListBlock>

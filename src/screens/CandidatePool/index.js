@@ -1,7 +1,6 @@
-import { mdiMagnify } from '@mdi/js';
-import { Field } from '../../components/Field';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
 import { isAnalysisFailure } from '../../domain/engines';
 import { MAX_SEARCH_CHARS } from '../../domain/poolFilters';
@@ -44,16 +43,12 @@ export function CandidatePool() {
 
   const header = (
     <>
-      <Field
-        hideLabel
+      <SearchField
         label="Name or skill"
         placeholder="Name or skill"
-        kind="verbatim"
-        enterKeyHint="search"
-        icon={mdiMagnify}
         maxLength={MAX_SEARCH_CHARS}
         value={view.typed}
-        onChangeText={view.type}
+        onChange={(search) => view.filter({ search })}
       />
       <PoolFilters filters={view.filters} jobs={jobs} onChange={view.filter} />
       {firstPage?.length !== 0 && (

@@ -1,8 +1,8 @@
 import { fold } from '../../rules/fold.js';
 import { skillField, skillKey } from '../../rules/skills/index.js';
+import { EDUCATION_LEVELS } from '../degrees.js';
 import { wordsOf } from './jobNeeds.js';
 
-const EDUCATION_LEVELS = ['none', 'secondary', 'diploma', 'bachelor', 'master', 'doctorate'];
 const WORD_START = '(?<![\\p{L}\\p{N}])';
 
 // The resume's reader has already told "React" from "react". A skill that it does not know is looked for as a phrase.

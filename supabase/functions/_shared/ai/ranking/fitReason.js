@@ -12,7 +12,7 @@ function skillsClause({ matched, missing, extra }) {
   const count = `${matched.length} of ${total} skills`;
   if (missing.length <= MAX_NAMED_SKILLS) return `${count}, no ${missing.join(' or ')} found`;
   const named = matched.slice(0, MAX_NAMED_SKILLS).join(' and ');
-  return matched.length > MAX_NAMED_SKILLS ? `${count}, including ${named}` : `${count}, ${named}`;
+  return matched.length > MAX_NAMED_SKILLS ? `${count}, including ${named}` : `${count} (${named})`;
 }
 
 function yearsClause(years, asked) {

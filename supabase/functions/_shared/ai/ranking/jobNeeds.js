@@ -14,15 +14,20 @@ const ABOUT_THE_EMPLOYER = /\b(?:we have|we've|our \p{L}+ (?:has|have))\b/u;
 
 // Words that any posting or resume has, so that sharing them says nothing.
 const COMMON_WORDS = new Set(
-  `ability able about above across after also applicant applicants application apply around based been before being
-  benefits best between both bring candidate candidates company could daily days degree does each either else equal
-  essential every excellent experience experienced first from full good great have help high highest hire hiring hours
-  ideal including into join just keep knowledge least like looking made make many minimum month more most much must
-  need needs nice offer only opportunity other others over paid part plus position preferred qualifications rank
-  required requirements responsibilities role salary score should skills some strong such take team teams than that
-  their them then there these they this those through time under used using very want week well were what when where
-  which while will with within work working works would year years your`.split(/\s+/),
+  `ability able about above across after also applicant applicants application apply around based been before
+  being benefits best between both bring candidate candidates company could daily days degree does each
+  either else employee employees employer employment equal essential every excellent experience experienced
+  first from full good great have help high highest hire hiring hours http https ideal including into join
+  just keep knowledge least like looking made make many minimum month more most much must need needs nice
+  offer only opportunity other others over paid part please plus position preferred qualifications rank
+  required requirements responsibilities role salary score should skills some strong such take team teams
+  than that their them then there these they this those through time under used using very want week well
+  were what when where which while will with within work working works would year years your`.split(/\s+/),
 );
+
+// From equal-opportunity statements: a resume that has one of these must not gain by it.
+const PERSONAL_TRAIT =
+  /^(?:(?:fe)?male|wom[ae]n|race|racial|colou?r|creed|origin|orientation|identity|marital|married)$|^(?:gender|sexual|religio|ethnic|disab|veteran|pregnan|citizen|national|ancestr|minorit|discriminat)/;
 
 export const wordsOf = (text) => fold(text).match(/[\p{L}\p{N}+#]+/gu) ?? [];
 
@@ -45,7 +50,7 @@ function topicsOf(text, skills) {
   const skillWords = skills.flatMap(wordsOf);
   const counts = new Map();
   for (const word of wordsOf(text)) {
-    if (/^\p{L}{4,}$/u.test(word) && !COMMON_WORDS.has(word)) {
+    if (/^\p{L}{4,}$/u.test(word) && !COMMON_WORDS.has(word) && !PERSONAL_TRAIT.test(word)) {
       counts.set(stemOf(word), (counts.get(stemOf(word)) ?? 0) + 1);
     }
   }
