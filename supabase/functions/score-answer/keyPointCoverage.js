@@ -3,7 +3,8 @@ import { likenessAmong, termsOf } from '../_shared/scoring/terms.js';
 // People make a point in their own words, so most of its terms are as good as all,
 // and the first term found says more than the last.
 const SHARE_FOR_FULL_CREDIT = 0.7;
-const CREDIT_CURVE = 0.55;
+const MAX_TERMS_EXPECTED = 8;
+const CREDIT_CURVE = 0.5;
 // Far above a long essay's. A pasted word list would otherwise match everything.
 const MAX_TERMS_READ = 1000;
 
@@ -14,7 +15,8 @@ export function keyPointCoverage({ prompt, keyPoints, answer }) {
   const said = termsOf(answer).slice(0, MAX_TERMS_READ);
   const likeness = likenessAmong(said.filter(isOwn));
   const repeatsQuestion = given.isSubsetOf(new Set(said)) && !said.some(isOwn);
-  const shareOf = (terms, worth) => terms.reduce((sum, term) => sum + worth(term), 0) / (terms.length || 1);
+  const shareOf = (terms, worth) =>
+    terms.reduce((sum, term) => sum + worth(term), 0) / Math.min(terms.length || 1, MAX_TERMS_EXPECTED);
 
   return keyPoints.map((point) => {
     const terms = termsOf(point);

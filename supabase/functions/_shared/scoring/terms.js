@@ -2,9 +2,9 @@ import { stemmer } from 'npm:stemmer@2.0.1';
 import { fold } from '../rules/fold.js';
 import { SYNONYM_GROUPS } from './synonyms.js';
 
-const SYNONYM_LIKENESS = 0.75;
+const RELATED_LIKENESS = 0.75;
 const MISSPELLING_FROM_LIKENESS = 0.7;
-const MISSPELLING_FROM_LETTERS = 5;
+const MISSPELLING_FROM_LETTERS = 4;
 
 const EMPTY_WORDS = new Set(
   `a about after again all already also although always am among an and another any are as at based be because been
@@ -32,24 +32,29 @@ export function termsOf(text) {
   return [...new Set(meaningful.map((word) => NUMERALS.get(word) ?? stemmer(word)))];
 }
 
-const letterPairs = (term) => new Set([...term].map((letter, place) => `${term[place - 1] ?? '^'}${letter}`));
 const canBeMisspelt = (term) => term.length >= MISSPELLING_FROM_LETTERS && !/\d/.test(term);
 
-function spellingLikeness(pairs, otherPairs) {
-  const likeness = (2 * pairs.intersection(otherPairs).size) / (pairs.size + otherPairs.size);
+const spellingOf = (term) => ({
+  term,
+  pairs: new Set([...term].map((letter, place) => `${term[place - 1] ?? '^'}${letter}`)),
+});
+
+function spellingLikeness(one, other) {
+  // The stemmer leaves some relatives apart, such as "contain" and "containerise".
+  if (one.term.startsWith(other.term) || other.term.startsWith(one.term)) return RELATED_LIKENESS;
+  const likeness = (2 * one.pairs.intersection(other.pairs).size) / (one.pairs.size + other.pairs.size);
   return likeness >= MISSPELLING_FROM_LIKENESS ? likeness : 0;
 }
 
 /** Returns a function that says, from 0 to 1, how nearly a term is among these: itself, a synonym or misspelt. */
 export function likenessAmong(terms) {
   const known = new Set(terms);
-  const spellings = Map.groupBy(terms.filter(canBeMisspelt).map(letterPairs), ([start]) => start);
+  const byInitial = Map.groupBy(terms.filter(canBeMisspelt).map(spellingOf), ({ term }) => term[0]);
   return (term) => {
     if (known.has(term)) return 1;
-    if (synonyms.get(term)?.some((synonym) => known.has(synonym))) return SYNONYM_LIKENESS;
+    if (synonyms.get(term)?.some((synonym) => known.has(synonym))) return RELATED_LIKENESS;
     if (!canBeMisspelt(term)) return 0;
-    const pairs = letterPairs(term);
-    const [start] = pairs;
-    return Math.max(0, ...(spellings.get(start) ?? []).map((other) => spellingLikeness(pairs, other)));
+    const spelling = spellingOf(term);
+    return Math.max(0, ...(byInitial.get(term[0]) ?? []).map((other) => spellingLikeness(spelling, other)));
   };
 }
