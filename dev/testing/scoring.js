@@ -31,6 +31,7 @@ export async function withHeldScoring(recruiter, entries, work) {
   const { attemptId, submit } = await giveAnswers(recruiter, entries);
   return withHeldTask('score-answer', { action: 'score', attemptId }, async (task) => {
     await submit();
+    await sql('select public.queue_open_answers()');
     return work(attemptId, task);
   });
 }
