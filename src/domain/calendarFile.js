@@ -13,7 +13,6 @@ export function calendarFile(slot) {
     summary: `${kind} with ${otherSide}: ${slot.jobTitle}`,
     location: slot.place || null,
     description: meetingLink(slot),
-    status: slot.status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED',
   };
   const calendar = ical({ prodId: '//Foothold//Interviews//EN', events: [event] });
   return { name: `Interview ${otherSide}.ics`, text: `${calendar}\r\n`, mimeType: 'text/calendar' };

@@ -30,7 +30,7 @@ export function slotMessage(slot, recruiter) {
   const { subject, news } = OCCASIONS[occasion] ?? OCCASIONS.scheduled;
   const where =
     slot.type === 'live' ? `Where: ${slot.place}` : 'It is a recorded interview, so you need not travel.';
-  const details = `It takes ${slot.durationMin} minutes. ${where}\n\nIt is also under Invitations in Foothold, in your own time zone.`;
+  const details = `It takes ${slot.durationMin} minutes.\n${where}\n\nIt is also under Invitations in Foothold, in your own time zone.`;
   return {
     to: slot.candidateEmail,
     subject: `${subject}: ${slot.jobTitle} at ${recruiter.employer_name}`,

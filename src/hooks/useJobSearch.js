@@ -4,11 +4,23 @@ import { readJobDetail, searchJobs } from '../services/jobSearch';
 import { usePagedRead, useRead } from './useRead';
 
 const SEARCHES = 'job-search';
+const SEARCHES_KEPT = 12;
+
+// Every pause in typing is a search, and too many would crowd other screens' reads off the device.
+function forgetOldSearches(cache) {
+  const searches = cache.findAll({ queryKey: [SEARCHES], type: 'inactive', fetchStatus: 'idle' });
+  searches.sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt);
+  for (const search of searches.slice(SEARCHES_KEPT)) cache.remove(search);
+}
 
 export const useJobSearch = (search) =>
   usePagedRead({
     queryKey: [SEARCHES, search],
-    queryFn: ({ pageParam }) => searchJobs(searchFilters(search), pageParam),
+    async queryFn({ client, pageParam }) {
+      const page = await searchJobs(searchFilters(search), pageParam);
+      forgetOldSearches(client.getQueryCache());
+      return page;
+    },
     placeholderData: keepPreviousData,
   });
 

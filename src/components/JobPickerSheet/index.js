@@ -1,4 +1,3 @@
-import { mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { JOB_STATUS_BADGES } from '../../data/jobStatuses';
 import { dotted } from '../../utils/dotted';
@@ -6,8 +5,8 @@ import { formatJobPlace } from '../../utils/jobPlace';
 import { Choice } from '../Choice';
 import { Column } from '../Column';
 import { Empty } from '../Empty';
-import { Field } from '../Field';
 import { Loaded } from '../Loaded';
+import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 
@@ -33,14 +32,7 @@ export function JobPickerSheet({ query, value, noneLabel, onChange, onPostJob, o
     return (
       <>
         {jobs.length > MAX_SHOWN && (
-          <Field
-            hideLabel
-            label="Find a job"
-            placeholder="Job title"
-            icon={mdiMagnify}
-            value={search}
-            onChangeText={setSearch}
-          />
+          <SearchField label="Find a job" placeholder="Job title" value={search} onChange={setSearch} />
         )}
         <Column gap="sm" role="radiogroup" aria-label="Jobs">
           {noneLabel ? (

@@ -1,11 +1,11 @@
-import { useField } from 'formik';
+import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { ChipGroup } from '../ChipGroup';
 import { FormField } from '../FormField';
 import { Labelled } from '../Labelled';
 import { Row } from '../Row';
 
-const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'INR'].map((code) => ({ value: code, label: code }));
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'].map((code) => ({ value: code, label: code }));
 const ANY = { value: '', label: 'Any' };
 const OTHER = { value: 'other', label: 'Other' };
 
@@ -14,14 +14,15 @@ const AMOUNT = { grow: true, hideLabel: true, kind: 'verbatim', maxLength: 24 };
 
 /** The enclosing Formik form's `salaryMin`, `salaryMax` and `currency`. */
 export function SalaryFields({ label, hint, allowsAnyCurrency, children }) {
-  const [{ value: currency }, , { setValue }] = useField('currency');
+  const { values, setFieldValue } = useFormikContext();
+  const { currency } = values;
   const [hasChosenOther, setChosenOther] = useState(false);
   const listed = allowsAnyCurrency ? [ANY, ...COMMON_CURRENCIES] : COMMON_CURRENCIES;
   const isOther = hasChosenOther || !listed.some(({ value }) => value === currency);
 
   function chooseCurrency(choice) {
     setChosenOther(choice === OTHER.value);
-    setValue(choice === OTHER.value ? '' : choice);
+    setFieldValue('currency', choice === OTHER.value ? '' : choice);
   }
 
   return (

@@ -30,16 +30,11 @@ function DayCell({ day, isChosen, isBusy, onPress }) {
       style={styles.cell}
     >
       <Circle style={[styles.circle, isToday(day) && !isChosen && styles.today]}>
-        <Text
-          variant="value"
-          tone={isChosen ? 'deep' : ownTone}
-          maxFontSizeMultiplier={1.6}
-          style={styles.number}
-        >
+        <Text variant="value" tone={isChosen ? 'deep' : ownTone} maxFontSizeMultiplier={1.6}>
           {day.getDate()}
         </Text>
+        {isBusy && <View style={[styles.dot, isChosen && styles.dotOnWarm]} />}
       </Circle>
-      <View style={[styles.dot, isBusy && styles.busy]} />
     </Touch>
   );
 }
@@ -94,16 +89,22 @@ export function DayPicker({ day, span, busyDays = [], onChange }) {
 const styles = StyleSheet.create({
   picker: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.sm },
   week: { flexDirection: 'row' },
-  cell: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2, borderRadius: radius.key },
+  cell: { flex: 1, minWidth: 0, alignItems: 'center', borderRadius: radius.key },
   circle: {
-    minWidth: 36,
-    minHeight: 36,
+    minWidth: 37,
+    minHeight: 37,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  number: { flexShrink: 0, maxWidth: undefined },
   today: { backgroundColor: colors.raised },
-  dot: { width: 6, height: 6, borderRadius: radius.pill },
-  busy: { backgroundColor: colors.gold },
+  dot: {
+    position: 'absolute',
+    bottom: 3,
+    width: 5,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.gold,
+  },
+  dotOnWarm: { backgroundColor: colors.deep },
 });

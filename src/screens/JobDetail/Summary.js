@@ -1,8 +1,8 @@
 import { Block } from '../../components/Block';
-import { Column } from '../../components/Column';
 import { Disc } from '../../components/Disc';
 import { Fact } from '../../components/Fact';
 import { ListBlock } from '../../components/ListBlock';
+import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SkillBadges } from '../../components/SkillBadges';
@@ -11,7 +11,6 @@ import { WarmText } from '../../components/WarmText';
 import { EDUCATION_ASKED } from '../../data/education';
 import { splitSkills } from '../../domain/jobSearch';
 import { formatSalary, PERIOD_WORDS } from '../../domain/salary';
-import { dotted } from '../../utils/dotted';
 import { formatJobPlace } from '../../utils/jobPlace';
 import { formatAgo } from '../../utils/relativeDays';
 import { initialsOf } from '../../utils/words';
@@ -22,15 +21,14 @@ export function Summary({ job }) {
   const share = <Text variant="caption">{`You have ${skills.owned.length} of ${job.skills.length}`}</Text>;
   return (
     <>
-      <Row gap="gap">
-        <Disc size={64} text={initialsOf(job.employerName)} />
-        <Column grow gap="xs">
-          <Text variant="question" role="heading" aria-level={2}>
-            {job.title}
-          </Text>
-          <Text variant="caption">{dotted(job.employerName, formatAgo(job.publishedAt))}</Text>
-        </Column>
-      </Row>
+      <ListRow
+        leading={<Disc size={52} text={initialsOf(job.employerName)} />}
+        title={job.employerName}
+        subtitle={`Posted ${formatAgo(job.publishedAt).toLowerCase()}`}
+      />
+      <Text variant="question" role="heading" aria-level={2}>
+        {job.title}
+      </Text>
       <ListBlock>
         {salary ? (
           <Row spread wrap gap="xs" accessible>

@@ -1,11 +1,12 @@
 import { mdiCheckCircle, mdiCreation } from '@mdi/js';
 import { useFormikContext, yupToFormErrors } from 'formik';
 import { useState } from 'react';
+import { AnalysisError } from '../../components/AnalysisError';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Working } from '../../components/Working';
 import { jobDraftSchema } from '../../domain/jobDraft';
-import { Filled, FillFailure } from './FillStatus';
+import { Filled } from './Filled';
 
 export function DraftPanel({ filling: { drafting, filled } }) {
   const { values, setFieldTouched } = useFormikContext();
@@ -43,7 +44,7 @@ export function DraftPanel({ filling: { drafting, filled } }) {
             icon={mdiCreation}
             onPress={writeDraft}
           />
-          <FillFailure error={drafting.error} onRetry={writeDraft} />
+          <AnalysisError error={drafting.error} onRetry={writeDraft} />
           {isDrafted && <Filled icon={mdiCheckCircle} title="Draft ready" verb="Written" filled={filled} />}
         </>
       )}

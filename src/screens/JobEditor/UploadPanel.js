@@ -1,11 +1,12 @@
 import { mdiFileCheck, mdiFileDocumentOutline, mdiTrayArrowUp } from '@mdi/js';
+import { AnalysisError } from '../../components/AnalysisError';
 import { Block } from '../../components/Block';
 import { Button } from '../../components/Button';
 import { Disc } from '../../components/Disc';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Working } from '../../components/Working';
-import { Filled, FillFailure } from './FillStatus';
+import { Filled } from './Filled';
 
 export function UploadPanel({ filling }) {
   const { filled } = filling;
@@ -27,7 +28,7 @@ export function UploadPanel({ filling }) {
           <Button compact kind="second" label="Choose a file" icon={mdiTrayArrowUp} onPress={upload} />
         </Block>
       )}
-      <FillFailure error={error} onRetry={retry} />
+      <AnalysisError error={error} onRetry={retry} />
     </>
   );
 }

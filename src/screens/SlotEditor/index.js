@@ -32,10 +32,10 @@ export function SlotEditor({ route, navigation }) {
     else setTelling(true);
   }
 
-  if (needed && !needed.data) {
+  if (needed && (!needed.data || needed.error?.status === 404)) {
     return (
       <Screen header={<TopBar title="Interview" onBack={go.back} />}>
-        <ReadStatus query={needed} />
+        <ReadStatus query={{ ...needed, data: undefined }} />
       </Screen>
     );
   }

@@ -1,17 +1,11 @@
-import { AnalysisFailed } from '../../components/AnalysisFailed';
 import { Block } from '../../components/Block';
 import { EngineNote } from '../../components/EngineNote';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { isAnalysisFailure } from '../../domain/engines';
+import { Text } from '../../components/Text';
 import { countOf } from '../../utils/words';
 
-export function FillFailure({ error, onRetry }) {
-  if (isAnalysisFailure(error)) return <AnalysisFailed cause={error.message} onRetry={onRetry} />;
-  return <ErrorNotice error={error} onRetry={onRetry} />;
-}
-
+/** What an upload or a draft put in the form, and which engine made it. */
 export function Filled({ icon, title, verb, filled, children }) {
   return (
     <Block role="status">
@@ -21,6 +15,11 @@ export function Filled({ icon, title, verb, filled, children }) {
         subtitle={`${countOf(filled.count, 'field')} filled. Check ${filled.count === 1 ? 'it' : 'them'} below.`}
         action={children}
       />
+      {filled.notice ? (
+        <Text variant="caption" tone="gold">
+          {filled.notice}
+        </Text>
+      ) : null}
       <EngineNote engine={filled.engine} verb={verb} />
     </Block>
   );
