@@ -137,6 +137,8 @@ begin
     perform private.refuse(409, 'move_not_allowed', format('This applicant cannot go from %s to %s.', p_from, p_to));
   end if;
 
+  -- Applying locks the job and then its stage counts, so remembering questions must keep that order.
+  perform from public.jobs where id = application.job_id and p_questions is not null for no key update;
   update public.applications set stage = p_to, stage_changed_at = now() where id = application.id;
   insert into public.application_history (application_id, stage, changed_by)
   values (application.id, p_to, p_recruiter_id);

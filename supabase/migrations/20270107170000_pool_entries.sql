@@ -58,6 +58,8 @@ end $$;
 create function private.pool_new_applications() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
+  -- Applying and a change to the candidate take turns, or each would miss what the other has not committed.
+  perform from public.users where id = any (array(select candidate_id from added)) order by id for share;
   perform private.refresh_pool_entries(array(select id from added));
   return null;
 end $$;
@@ -82,8 +84,10 @@ create function private.pool_changed_candidate() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare
   changed_id constant uuid := to_jsonb(new) ->> tg_argv[0];
-  application_ids constant uuid[] := array(select id from public.applications where candidate_id = changed_id);
+  application_ids uuid[];
 begin
+  perform from public.users where id = changed_id for no key update;
+  application_ids := array(select id from public.applications where candidate_id = changed_id);
   if application_ids <> '{}' then
     perform private.refresh_pool_entries(application_ids);
   end if;

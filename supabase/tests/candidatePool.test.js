@@ -2,7 +2,7 @@ import { addBulkApplicants } from '../../bench/support/bulkApplicants.js';
 import { publicClient } from '../../dev/localSupabase.js';
 import { newRecruiter } from '../../dev/testing/accounts.js';
 import { must } from '../../dev/testing/calls.js';
-import { fillProfile } from '../../dev/testing/candidates.js';
+import { applyTo, fillProfile } from '../../dev/testing/candidates.js';
 import { sql } from '../../dev/testing/database.js';
 import { newJob } from '../../dev/testing/jobs.js';
 import {
@@ -134,6 +134,24 @@ test("a recruiter's purge leaves the application and none of the pool", async ()
     { job_id: null },
   ]);
   expect(await sql('select from private.pool_entries where recruiter_id = $1', [leaver.id])).toEqual([]);
+});
+
+test('applying, profile changes and opposite moves at once leave the pool and its counts right', async () => {
+  const busy = await newRecruiter();
+  const [first, second] = await Promise.all([newJob(busy), newJob(busy)]);
+  const people = await Promise.all([1, 2, 3, 4].map(() => applicantFor(first)));
+  await Promise.all(people.slice(0, 2).map((person) => moveStage(busy, person.applicationId, 'Reviewed')));
+
+  await Promise.all(
+    people.flatMap((person, place) => [
+      moveStage(busy, person.applicationId, place < 2 ? 'Pending' : 'Reviewed'),
+      fillProfile(person, { skills: ['Zendesk'] }),
+      applyTo(person, second.id),
+    ]),
+  );
+
+  expect((await readDashboard(busy)).stages).toEqual({ Pending: 6, Reviewed: 2 });
+  expect((await readPool(busy, { skills: ['Zendesk'] })).rows).toHaveLength(8);
 });
 
 test('past 1,000 applicants, counts are right and pages hold each person once, by date or by fit', async () => {
