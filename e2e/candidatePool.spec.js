@@ -1,3 +1,4 @@
+import { addBulkApplicants } from '../bench/support/bulkApplicants.js';
 import { newRecruiter } from '../dev/testing/accounts.js';
 import { newJob } from '../dev/testing/jobs.js';
 import { applicantFor, moveStage } from '../dev/testing/pipeline.js';
@@ -90,4 +91,17 @@ test("today's interviews are those of the viewer's own day", async ({ newPhone }
   await expect(inNewYork.getByRole('button', { name: /18:30 Luis Ferreira/ })).toBeVisible();
   await expect(shown(inNewYork, 'Times in EST')).toBeVisible();
   await expect(shown(inBerlin, 'No interviews today')).toBeVisible();
+});
+
+test('scrolling the pool brings the next page', async ({ newPhone }) => {
+  const busy = await newRecruiter();
+  await addBulkApplicants(busy, { count: 25, resumeLines: 1 });
+  const page = await newPhone({ account: busy });
+  await page.goto('/pool');
+
+  await expect(async () => {
+    await applicantCards(page).last().scrollIntoViewIfNeeded();
+    expect(await applicantCards(page).count()).toBe(25);
+  }).toPass();
+  await expect(applicantCards(page).last()).toContainText('Zabrowski');
 });

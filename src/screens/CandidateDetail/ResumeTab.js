@@ -12,6 +12,7 @@ import { ScoreRing } from '../../components/ScoreRing';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { EDUCATION_LABELS } from '../../data/education';
+import { keysShowing } from '../../domain/impliedSkills';
 import { skillKey, uniqueSkills } from '../../domain/skills';
 import { useOpenResume } from '../../hooks/useOpenResume';
 import { formatExperience } from '../../utils/experience';
@@ -36,12 +37,14 @@ function ResumeFile({ resume }) {
 }
 
 function Skills({ skills, jobSkills }) {
-  const wanted = new Set(jobSkills.map(skillKey));
+  const wanted = new Set(jobSkills.flatMap(keysShowing));
   const held = uniqueSkills(skills).map((name) => ({ name, isWanted: wanted.has(skillKey(name)) }));
   const heldKeys = new Set(skills.map(skillKey));
-  const missing = uniqueSkills(jobSkills).filter((name) => !heldKeys.has(skillKey(name)));
-  const matchCount = wanted.size - missing.length;
-  const tally = wanted.size > 0 && <Text variant="small">{`${matchCount} of the job's ${wanted.size}`}</Text>;
+  const missing = jobSkills.filter((name) => !keysShowing(name).some((key) => heldKeys.has(key)));
+  const matchCount = jobSkills.length - missing.length;
+  const tally = jobSkills.length > 0 && (
+    <Text variant="small">{`${matchCount} of the job's ${jobSkills.length}`}</Text>
+  );
   return (
     <Section title="Skills" aside={tally}>
       <Block>

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     alignContent: 'center',
     columnGap: space.sm,
     paddingHorizontal: space.gap,

@@ -1,4 +1,5 @@
 import { fold } from '../../rules/fold.js';
+import { keysShowing } from '../../rules/impliedSkills.js';
 import { skillField, skillKey } from '../../rules/skills/index.js';
 import { EDUCATION_LEVELS } from '../degrees.js';
 import { wordsOf } from './jobNeeds.js';
@@ -14,7 +15,8 @@ function phraseOf(skill) {
 
 /** A function that holds an applicant against a job's `needs`. Each thing is found or not, however often it is written. */
 export function findingsFor(needs) {
-  const sought = (names) => names.map((name) => ({ name, key: skillKey(name), phrase: phraseOf(name) }));
+  const sought = (names) =>
+    names.map((name) => ({ name, shownBy: keysShowing(name), phrase: phraseOf(name) }));
   const [required, mentioned] = [sought(needs.required), sought(needs.mentioned)];
   const topicPattern = new RegExp(`${WORD_START}(?:${needs.topics.join('|')})`, 'gu');
   const keys = new Map();
@@ -24,7 +26,9 @@ export function findingsFor(needs) {
     const text = fold(resumeText ?? '');
     const held = new Set(skills.map(keyOf));
     const namesHeld = (wanted) =>
-      wanted.filter(({ key, phrase }) => held.has(key) || phrase?.test(text)).map(({ name }) => name);
+      wanted
+        .filter(({ shownBy, phrase }) => shownBy.some((key) => held.has(key)) || phrase?.test(text))
+        .map(({ name }) => name);
     const matched = namesHeld(required);
     return {
       matched,

@@ -51,6 +51,7 @@ test.each([
 
 test.each([
   ['other spellings of a skill', { skills: ['reactjs', 'css', 'React.js'] }],
+  ['a skill that is built on the one asked for', { skills: ['Next.js', 'CSS'] }],
   ['years beyond those asked for, which would favour age', { experienceYears: 30 }],
   ['a degree beyond the one asked for', { educationLevel: 'doctorate' }],
   ['a personal trait that the posting names', { resumeText: 'Shipped a web shop. Religion: none.' }],

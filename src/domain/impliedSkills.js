@@ -1,0 +1,1 @@
+export { keysShowing } from '../../supabase/functions/_shared/rules/impliedSkills';
