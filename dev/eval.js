@@ -23,7 +23,9 @@ for (const part of present) {
   console.log(`\n${part}`);
   for (const { name, figure, target, met, misses = [] } of await PARTS[part](folder)) {
     const outcome = target ? (met ? 'met' : 'MISSED') : '';
-    console.log(`  ${outcome.padEnd(7)} ${name.padEnd(58)} ${figure.padEnd(24)} ${target ? `target ${target}` : ''}`);
+    console.log(
+      `  ${outcome.padEnd(7)} ${name.padEnd(58)} ${figure.padEnd(24)} ${target ? `target ${target}` : ''}`,
+    );
     for (const miss of misses) console.log(`            ${miss}`);
     if (outcome === 'MISSED') process.exitCode = 1;
   }

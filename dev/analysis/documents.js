@@ -37,7 +37,10 @@ function opened(file) {
 
 export async function analyseResume(file) {
   const { bytes, kind } = opened(file);
-  const { skills, educationLevel, experienceYears, ...insights } = await askAsRecruiter('resumeInsights', bytes);
+  const { skills, educationLevel, experienceYears, ...insights } = await askAsRecruiter(
+    'resumeInsights',
+    bytes,
+  );
   const { score, suggestions } = await feedbackOn(bytes, kind);
   return { skills, educationLevel, experienceYears, score, suggestions, ...insights };
 }

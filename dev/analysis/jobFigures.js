@@ -14,7 +14,9 @@ function hasTitle(job, truth) {
 }
 
 function hasPay({ salaryMin, salaryMax }, { salary }) {
-  const wanted = (salary?.match(/\d[\d,]*(\.\d+)?/g) ?? []).slice(0, 2).map((amount) => Number(amount.replaceAll(',', '')));
+  const wanted = (salary?.match(/\d[\d,]*(\.\d+)?/g) ?? [])
+    .slice(0, 2)
+    .map((amount) => Number(amount.replaceAll(',', '')));
   const found = [...new Set([salaryMin, salaryMax])].filter((amount) => amount !== null);
   return found.join() === wanted.join();
 }
@@ -29,7 +31,8 @@ export async function evaluateJobs(samples) {
   const { read, row } = await analyseFolder(folder, analyseJob);
   const truths = JSON.parse(readFileSync(join(folder, 'truth.json'), 'utf8'));
   const jobOf = (truth) => read.find(({ file }) => file === truth.file)?.result;
-  const passing = (...checks) => truths.filter((truth) => jobOf(truth) && checks.every((check) => check(jobOf(truth), truth)));
+  const passing = (...checks) =>
+    truths.filter((truth) => jobOf(truth) && checks.every((check) => check(jobOf(truth), truth)));
   const right = passing(hasTitle, hasPay, hasPeriod);
   const misses = truths
     .filter((truth) => jobOf(truth) && !right.includes(truth))
@@ -40,7 +43,13 @@ export async function evaluateJobs(samples) {
   const tally = (name, check) => ({ name, figure: outOf(passing(check).length, truths.length) });
   return [
     row,
-    { name: 'Title, pay and pay period all right', figure: outOf(right.length, truths.length), target: '5 in 6', met: right.length >= truths.length * WANTED_SHARE, misses },
+    {
+      name: 'Title, pay and pay period all right',
+      figure: outOf(right.length, truths.length),
+      target: '5 in 6',
+      met: right.length >= truths.length * WANTED_SHARE,
+      misses,
+    },
     tally('Title, with at most one word more than its label', hasTitle),
     tally('Title, word for word', (job, truth) => wordsIn(job.title).join() === wordsIn(truth.title).join()),
     tally('Pay', hasPay),

@@ -10,10 +10,13 @@ const WANTED_SHARE = 0.9;
 function listedSkills(stem) {
   if (existsSync(`${stem}.truth.json`)) {
     const { skills, sections } = JSON.parse(readFileSync(`${stem}.truth.json`, 'utf8'));
-    return (skills ?? sections?.skills?.items ?? []).flatMap((skill) => (skill.keywords?.length ? skill.keywords : (skill.name ?? skill)));
+    return (skills ?? sections?.skills?.items ?? []).flatMap((skill) =>
+      skill.keywords?.length ? skill.keywords : (skill.name ?? skill),
+    );
   }
   if (!existsSync(`${stem}.truth.yaml`)) return [];
-  const section = /^( +)skills:\n((?:\1[ -].*\n?)+)/m.exec(readFileSync(`${stem}.truth.yaml`, 'utf8'))?.[2] ?? '';
+  const section =
+    /^( +)skills:\n((?:\1[ -].*\n?)+)/m.exec(readFileSync(`${stem}.truth.yaml`, 'utf8'))?.[2] ?? '';
   return [...section.matchAll(/details: (.+)/g)].flatMap(([, details]) => details.split(', '));
 }
 
@@ -39,6 +42,11 @@ export async function evaluateResumes(samples) {
       met: listed.length - misses.length >= listed.length * WANTED_SHARE,
       misses,
     },
-    { name: 'Resumes with 8 questions of their own', figure: outOf(questionSets, read.length), target: 'all', met: questionSets === read.length },
+    {
+      name: 'Resumes with 8 questions of their own',
+      figure: outOf(questionSets, read.length),
+      target: 'all',
+      met: questionSets === read.length,
+    },
   ];
 }

@@ -18,15 +18,37 @@ function sentenceOf({ tokens, tags_knowledge: knowledgeTags, tags_skill: skillTa
   return { found: skillMentionsOn(text), knowledge: spansOf(knowledgeTags), skill: spansOf(skillTags) };
 }
 
-const overlapping = (spans, others) => spans.filter((span) => others.some(({ start, end }) => span.start < end && start < span.end));
+const overlapping = (spans, others) =>
+  spans.filter((span) => others.some(({ start, end }) => span.start < end && start < span.end));
 
 export function evaluateSkillSpans(folder) {
-  const sentences = readFileSync(join(folder, 'skill-spans.jsonl'), 'utf8').trim().split('\n').map((line) => sentenceOf(JSON.parse(line)));
+  const sentences = readFileSync(join(folder, 'skill-spans.jsonl'), 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => sentenceOf(JSON.parse(line)));
   const count = (spansIn) => sentences.flatMap(spansIn).length;
   const mentions = count(({ found }) => found);
   return [
-    { name: 'Precision: mentions that overlap a knowledge span', figure: outOf(count(({ found, knowledge }) => overlapping(found, knowledge)), mentions) },
-    { name: 'Precision, counting spans tagged as skills too', figure: outOf(count(({ found, knowledge, skill }) => overlapping(found, [...knowledge, ...skill])), mentions) },
-    { name: 'Recall: knowledge spans that overlap a mention', figure: outOf(count(({ found, knowledge }) => overlapping(knowledge, found)), count(({ knowledge }) => knowledge)) },
+    {
+      name: 'Precision: mentions that overlap a knowledge span',
+      figure: outOf(
+        count(({ found, knowledge }) => overlapping(found, knowledge)),
+        mentions,
+      ),
+    },
+    {
+      name: 'Precision, counting spans tagged as skills too',
+      figure: outOf(
+        count(({ found, knowledge, skill }) => overlapping(found, [...knowledge, ...skill])),
+        mentions,
+      ),
+    },
+    {
+      name: 'Recall: knowledge spans that overlap a mention',
+      figure: outOf(
+        count(({ found, knowledge }) => overlapping(knowledge, found)),
+        count(({ knowledge }) => knowledge),
+      ),
+    },
   ];
 }

@@ -1,12 +1,12 @@
 import { strToU8, zipSync } from 'fflate';
-import { PDFDocument, StandardFonts } from 'pdf-lib';
+import { PDFDocument, PDFHexString, StandardFonts } from 'pdf-lib';
 
 const LINES_PER_PAGE = 44;
 const A4 = [595, 842];
 const OFFICE = 'http://schemas.openxmlformats.org';
 
 /** A PDF of pages, each a list of `{ text, x, y, size? }` painted in that order. `y` runs down from the top. */
-export async function pdfOfPages(pages) {
+export async function pdfOfPages(pages, { isLocked } = {}) {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   const font = await pdf.embedFont(StandardFonts.Helvetica);
   for (const pieces of pages) {
@@ -14,7 +14,16 @@ export async function pdfOfPages(pages) {
     page.setFont(font);
     for (const { text, x, y, size = 10 } of pieces) page.drawText(text, { x, y: A4[1] - y, size });
   }
-  return pdf.save();
+  if (isLocked) {
+    // These hashes fit no password, the empty one included.
+    const hash = PDFHexString.of('ab'.repeat(32));
+    const lock = { Filter: 'Standard', V: 1, R: 2, O: hash, U: hash, P: -4 };
+    Object.assign(pdf.context.trailerInfo, {
+      Encrypt: pdf.context.register(pdf.context.obj(lock)),
+      ID: pdf.context.obj([hash, hash]),
+    });
+  }
+  return pdf.save({ useObjectStreams: false });
 }
 
 /** A one-column PDF, with the first line as its title. */
@@ -59,6 +68,15 @@ export function docxOfXml(body, { header, mainPart = 'document.xml' } = {}) {
 }
 
 export const docxOf = (lines) => docxOfXml(lines.map(wordParagraph).join(''));
+
+/** Lines as the readers give them, for engine tests that need no file. The first is set larger. */
+export const asRead = (lines) =>
+  lines.map((text, place) => ({
+    text: text.replace(/^• /, ''),
+    size: place ? 10 : 16,
+    style: 'plain',
+    isBullet: text.startsWith('• '),
+  }));
 
 export function resumeLines({
   name = 'Amara Okafor',

@@ -17,7 +17,13 @@ export function profileChanges(profile, found) {
   const years = Math.round(found.experienceYears);
   const text = (column, label) =>
     found[column] &&
-    !sameWords(found[column], profile[column]) && { column, label, value: found[column], shown: found[column], replaces: profile[column] };
+    !sameWords(found[column], profile[column]) && {
+      column,
+      label,
+      value: found[column],
+      shown: found[column],
+      replaces: profile[column],
+    };
   return [
     text('headline', 'Headline'),
     newSkills.length && {

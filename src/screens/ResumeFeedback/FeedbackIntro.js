@@ -6,7 +6,11 @@ import { PointList } from '../../components/PointList';
 import { ResultCard } from '../../components/ResultCard';
 import { Text } from '../../components/Text';
 
-const CHECKS = ['Results backed by figures', 'Lines that open with what you did', 'Sections, dates, skills and length'];
+const CHECKS = [
+  'Results backed by figures',
+  'Lines that open with what you did',
+  'Sections, dates, skills and length',
+];
 
 export function FeedbackIntro({ fileName, onStart }) {
   return (

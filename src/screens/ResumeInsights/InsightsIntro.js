@@ -5,7 +5,11 @@ import { PointList } from '../../components/PointList';
 import { ResultCard } from '../../components/ResultCard';
 import { Text } from '../../components/Text';
 
-const OUTCOMES = ['A summary to read in seconds', 'Strengths, and gaps to ask about', '8 interview questions for this person'];
+const OUTCOMES = [
+  'A summary to read in seconds',
+  'Strengths, and gaps to ask about',
+  '8 interview questions for this person',
+];
 
 export function InsightsIntro() {
   return (

@@ -37,9 +37,26 @@ export function InsightsResult({ insights }) {
       </ResultCard>
       <EngineNote engine={engine} verb="Written" center />
       {notice ? <Notice tinted icon={mdiAlertOutline} title={notice} /> : null}
-      <PointList title="Strengths" points={strengths} icon={mdiCheckCircle} tone="good" whenEmpty="The resume gives too little detail to name any." />
-      <PointList title="Gaps" points={gaps} icon={mdiHelpCircle} tone="gold" whenEmpty="Nothing stands out as missing." />
-      <Section title="Questions" aside={<Chip label="Copy" spokenLabel="Copy the questions" icon={mdiContentCopy} onPress={copyQuestions} />}>
+      <PointList
+        title="Strengths"
+        points={strengths}
+        icon={mdiCheckCircle}
+        tone="good"
+        whenEmpty="The resume gives too little detail to name any."
+      />
+      <PointList
+        title="Gaps"
+        points={gaps}
+        icon={mdiHelpCircle}
+        tone="gold"
+        whenEmpty="Nothing stands out as missing."
+      />
+      <Section
+        title="Questions"
+        aside={
+          <Chip label="Copy" spokenLabel="Copy the questions" icon={mdiContentCopy} onPress={copyQuestions} />
+        }
+      >
         <Block role="list" aria-label="Interview questions" style={styles.questions}>
           {questions.map((question, place) => (
             <Row key={question} role="listitem" gap="gap" style={styles.question}>
@@ -51,7 +68,12 @@ export function InsightsResult({ insights }) {
           ))}
         </Block>
       </Section>
-      <Button label="Copy everything" kind="second" icon={mdiContentCopy} onPress={() => copy(insightsAsText(insights), 'Insights copied')} />
+      <Button
+        label="Copy everything"
+        kind="second"
+        icon={mdiContentCopy}
+        onPress={() => copy(insightsAsText(insights), 'Insights copied')}
+      />
     </>
   );
 }

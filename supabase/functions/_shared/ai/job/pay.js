@@ -22,7 +22,7 @@ const CODES =
 const CURRENCY = `(?:(?<![a-z])(?:${CODES}|euros?|Rs\\.?)(?![a-z])(?: ?\\$)?|(?:(?<![a-z])(?:US ?|CA?|AU?|NZ|HK|S|R))?\\$|[£€₹¥₦])`;
 const AMOUNT =
   "(?:\\d{1,3}(?:(?:,\\d\\d)*[,.'’ ]\\d{3}(?!\\d))+|\\d{1,9})(?:[.,]\\d{1,4}(?!\\d))?(?: ?(?:k|lakhs?|lpa)(?![a-z]))?";
-const RATE = '(?: ?(?:/|per |an? ) ?(?:hour|hr|year|yr|month|annum))?';
+const RATE = '(?: ?(?:/|per |an? ) ?(?:hour|hr|year|yr|month|annum)| \\(min\\w*\\))?';
 const SUM = new RegExp(
   `(?<c1>${CURRENCY})? ?(?<![\\d.,])(?<min>${AMOUNT})(?: ?(?<c2>${CURRENCY}))?(?:${RATE}\\s*(?:[-–—]+|to|and|bis|à)\\s*(?<c3>${CURRENCY})? ?(?<max>${AMOUNT})(?: ?(?<c4>${CURRENCY}))?)?`,
   'gi',
@@ -32,7 +32,11 @@ const PAY_WORD =
 const OTHER_MONEY =
   /\b(bonus|budgets?|allowance|relocation|revenue|funding|raised|turnover|quota|reimburse\w*|insurance|referral|tuition|vouchers?|worth|deals?|differential|learning|wellness|equipment)\b/i;
 const NOT_PAY_AFTER =
-  /^\+? ?(%|(m|mm|bn?|million|billion|hours|hrs|days|weeks|months|years|employees|people|users|customers)\b)/i;
+  /^\+? ?(%|for (the )?\S+[ -]weeks?|(m|mm|bn?|million|billion|hours|hrs|days|weeks|months|years|employees|people|users|customers)\b)/i;
+const FLOOR =
+  /\b(from|(start(ing|s)|begin(ning|s)) at|at least|min(imum)?( salary| pay| rate)?( of| is)?)\s*:?\s*$/i;
+const CEILING = /\b(up to|max(imum)?( salary| pay| rate)?( of| is)?)\s*:?\s*$/i;
+const LEAST_EVIDENCE = 3;
 const CONTEXT_CHARS = 70;
 // A salary is for a year, month or hour, so other rates are turned into one of those.
 const PERIODS = [
@@ -86,59 +90,73 @@ function periodOf(amount, before, after) {
   );
 }
 
-function offerAt({ groups, index, 0: written }, line, lineAbove) {
+function wordsAround({ index, 0: written }, line, lineAbove) {
   const lead = line
     .slice(Math.max(0, index - CONTEXT_CHARS), index)
-    .split(/[a-z]{3}\. |;/)
+    .split(/(?:[a-z]{3}|\d)\. |;/)
     .at(-1);
-  const before = /[a-z]{4}/i.test(lead) || lineAbove.length > CONTEXT_CHARS ? lead : `${lineAbove} ${lead}`;
-  const after = line
-    .slice(index + written.length, index + written.length + CONTEXT_CHARS)
-    .split(/\. [A-Z]|;|\t/)[0];
-  const marks = [groups.c1, groups.c2, groups.c3, groups.c4]
-    .filter(Boolean)
-    .concat(/lakh|lpa/i.test(written) ? 'INR' : []);
+  const isUnderLabel = !/[a-z]{4}/i.test(lead) && lineAbove.length <= CONTEXT_CHARS;
+  const end = index + written.length;
+  return {
+    before: isUnderLabel ? `${lineAbove} ${lead}` : lead,
+    after: line.slice(end, end + CONTEXT_CHARS).split(/\. [A-Z]|;|\t/)[0],
+  };
+}
+
+function isOtherMoney(written, { before, after }) {
+  const leadsUp = before
+    .split(/salary|\bpay\b|wage/i)
+    .at(-1)
+    .slice(-35);
+  const follows = after.split(/[+,(]|\b(?:plus|and|with|including)\b/i)[0].slice(0, 30);
+  return OTHER_MONEY.test(`${leadsUp} ${follows}`) || NOT_PAY_AFTER.test(after) || /^ ?401 ?k/i.test(written);
+}
+
+/** A sum of money as a possible offer of pay, with how much `evidence` there is that it is one. */
+function offerAt(match, line, lineAbove) {
+  const { groups, 0: written } = match;
+  const { before, after } = wordsAround(match, line, lineAbove);
+  const marks = [groups.c1, groups.c2, groups.c3, groups.c4, /lakh|lpa/i.test(written) && 'INR'].filter(
+    Boolean,
+  );
   const top = groups.max && amountOf(groups.max);
   // In "50–60k" the k belongs to both.
-  const min = amountOf(groups.min) * (top && amountOf(groups.min) < 1000 ? scaleOf(groups.max) : 1);
-  const stated = periodOf(min, before, after);
+  const amount = amountOf(groups.min) * (top && amountOf(groups.min) < 1000 ? scaleOf(groups.max) : 1);
+  const stated = periodOf(amount, before, after);
+  const isMoney =
+    marks.length ||
+    stated ||
+    /k$/i.test(written) ||
+    (amount > MOST_FOR_A_MONTH && PAY_WORD.test(before.slice(-20)));
+  if (!amount || !isMoney || isOtherMoney(written, { before, after })) return null;
+  const isRange = top >= amount && top <= amount * 10;
   const isCalledPay = PAY_WORD.test(before) || /^ ?(base|salary|gross|OTE|DOE)\b/i.test(after);
-  const isOtherMoney =
-    OTHER_MONEY.test(
-      before
-        .split(/salary|\bpay\b|wage/i)
-        .at(-1)
-        .slice(-35),
-    ) || OTHER_MONEY.test(after.split(/[+,(]|\b(?:plus|and|with|including)\b/i)[0].slice(0, 30));
-  const isBareFigure =
-    !marks.length && !(stated || scaleOf(groups.max ?? groups.min) > 1 || min > MOST_FOR_A_MONTH);
-  if (!min || isOtherMoney || isBareFigure || NOT_PAY_AFTER.test(after) || /^ ?40[13] ?k/i.test(written))
-    return [];
-  const isRange = top >= min && top <= min * 10;
   const standsAlone = line.length < written.length + 25 && (marks.length > 0 || isRange);
-  const evidence =
-    2 * isCalledPay + Boolean(stated) + Boolean(marks.length) + (isRange || standsAlone) / 2 + standsAlone;
-  const isCeiling = !isRange && /\b(up to|max(imum)?( of)?):?\s*$/i.test(lead);
-  return evidence >= 1.5
-    ? {
-        evidence,
-        marks,
-        stated,
-        min: isCeiling ? null : min,
-        max: isRange ? top : min,
-        isFloor: !isRange && /\b(from|start(ing|s) at|at least|min(imum)?( of)?):?\s*$/i.test(lead),
-      }
-    : [];
+  return {
+    evidence: 4 * isCalledPay + 2 * (Boolean(stated) + Boolean(marks.length) + standsAlone) + isRange,
+    marks,
+    stated,
+    min: !isRange && CEILING.test(before) ? null : amount,
+    max: isRange ? top : FLOOR.test(before) ? null : amount,
+  };
 }
 
 /** The pay that these lines offer, as `{ fields, notice }`, or null. Bonuses, budgets and funding are not pay. */
 export function payIn(lines) {
-  const offers = lines.flatMap((line, place) =>
-    [...line.matchAll(SUM)].flatMap((match) => offerAt(match, line, lines[place - 1] ?? '')),
-  );
-  const [best] = offers.sort((a, b) => b.evidence - a.evidence);
-  if (!best) return null;
-  const bySize = best.max < MOST_FOR_AN_HOUR ? 'hour' : best.max < MOST_FOR_A_MONTH ? 'month' : 'year';
+  const offers = lines
+    .flatMap((line, place) =>
+      [...line.matchAll(SUM)].map((match) => offerAt(match, line, lines[place - 1] ?? '')),
+    )
+    .filter((offer) => offer?.evidence >= LEAST_EVIDENCE)
+    .sort((a, b) => b.evidence - a.evidence);
+  if (!offers.length) return null;
+  // A form gives its minimum and its maximum in separate fields.
+  const best = {
+    ...offers[0],
+    max: offers[0].max ?? offers.find(({ min, max }) => !min && max > offers[0].min)?.max ?? null,
+  };
+  const size = best.min ?? best.max;
+  const bySize = size < MOST_FOR_AN_HOUR ? 'hour' : size < MOST_FOR_A_MONTH ? 'month' : 'year';
   const { period, times = 1, given } = best.stated ?? { period: bySize };
   const converted = (amount) => amount && Math.round(amount * times * 100) / 100;
   return {

@@ -9,7 +9,7 @@ import { isRemote, locationIn } from './workplace.js';
 export const ONLY_PREFERRED =
   /\b(preferred|desirable|desired|a plus|an? (asset|advantage|bonus)|advantageous|nice[- ]to[- ]have)\b/i;
 const OTHER_PEOPLE =
-  /\S+( school)? (students?|programs?|programmes?|teachers?|pupils|holders)\b|, Ph\.?D\.?(?=[,)]|$)/gi;
+  /\S+( school)? (students?|programs?|programmes?|teachers?|pupils|holders|researchers|scientists)\b|, Ph\.?D\.?(?=[,)]|$)/gi;
 const SKILLS_LABEL = /^((key|required|technical|core) )?(skills( required)?|tech stack|technologies|tools)$/i;
 const SECTION_ORDER = ['required', 'duties', 'overview', 'preferred'];
 
@@ -37,10 +37,17 @@ function skillsIn(title, lines) {
     .filter((items) => items.length > 1 && items.every((item) => wordsOf(item).length <= 3))
     .flatMap((items) => items.flatMap((item) => (skillField(item) ? item : item.split(' and '))));
   const mentioned = findSkills(
-    [...bySection(lines, SECTION_ORDER).map(({ text }) => text), title].join('\n'),
+    bySection(lines, SECTION_ORDER)
+      .map(({ text }) => text)
+      .join('\n'),
   );
   const isSoft = (skill) => skillField(skill) === 'general';
-  return [...labelled, ...mentioned.sort((a, b) => isSoft(a) - isSoft(b))];
+  // In a title, even an ordinary word such as Sales is meant as the skill.
+  const titled = [
+    ...findSkills(title),
+    ...wordsOf(title).filter((word) => word.length > 1 && skillField(word)),
+  ];
+  return [...labelled, ...mentioned, ...titled.slice(0, 1)].sort((a, b) => isSoft(a) - isSoft(b));
 }
 
 /** Holds fields from either engine to what the Job Editor accepts. */

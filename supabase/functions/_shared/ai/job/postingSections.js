@@ -1,3 +1,4 @@
+import { namesAJob } from '../jobTitles.js';
 import { isInCapitals, wordsOf } from '../prose.js';
 
 const LONGEST_HEADING_WORDS = 7;
@@ -22,6 +23,9 @@ const HEADINGS = [
 ];
 const SITE_CONTROL =
   /^\W*(sign (in|up)|log ?in|apply( now| to job| for this (job|position))?|back( to .*)?|share( \d+| this.*)?|tweet|save( job)?|print|(job )?search( (by|for|jobs).*)?|clear|home|menu|(show|read|see|view) (more|all).*|follow us|skip to .*|create alert|send to (a )?friend|privacy( policy)?|terms of use|posted \d+\+? \w+ ago)\W*$|all rights reserved|\b(uses?|accept) (all )?cookies\b|^https?:\/\/\S+$/i;
+const PRINTED_AT = /^\d{1,2}\/\d{1,2}\/\d{2,4},? \d{1,2}:\d\d( [AP]M)?$/;
+const FORM_LABEL =
+  /^((job|position|employment|work|close|closing|posting) )?(title|department( name)?|location|salary( range)?|type|date|grade|reports to|number|category|status):?$/i;
 const SMALL_PRINT =
   /equal (employment )?opportunit|affirmative action|without regard to|not discriminate|reasonable accommodation|cover letter/i;
 
@@ -37,12 +41,27 @@ function headingKind({ text, isBullet }) {
   return looksLikeOne ? HEADINGS.find(([, pattern]) => pattern.test(text))?.[0] : undefined;
 }
 
+/** A row of short cells with a control among them is a menu, and a row of scraps is a line cut through by the page. */
+function withoutSiteControls(text) {
+  const cells = text.split('\t');
+  const isShredded = cells.length > 8 && text.length < cells.length * 5;
+  if (isShredded || PRINTED_AT.test(cells[0])) return '';
+  if (!cells.some((cell) => SITE_CONTROL.test(cell))) return text;
+  return cells
+    .filter(
+      (cell) =>
+        !SITE_CONTROL.test(cell) && (wordsOf(cell).length > 6 || (cell === cells[0] && namesAJob(cell))),
+    )
+    .join('\t');
+}
+
 /** A posting's lines without a web page's controls, each with its `section` and whether it `isHeading`. */
 export function postingLines(lines) {
   let section = 'overview';
   let sectionSize = 0;
   return lines
-    .filter(({ text }) => !text.split('\t').some((cell) => SITE_CONTROL.test(cell)))
+    .map((line) => ({ ...line, text: withoutSiteControls(line.text) }))
+    .filter(({ text }) => text)
     .map((line) => {
       const kind = headingKind(line);
       // "Education" in smaller type under "Desirable" is still only desirable.
@@ -51,9 +70,7 @@ export function postingLines(lines) {
       return {
         ...line,
         section:
-          SMALL_PRINT.test(line.text) && line.text.length < 900 && section !== 'overview'
-            ? 'aside'
-            : section,
+          SMALL_PRINT.test(line.text) && line.text.length < 900 && section !== 'overview' ? 'aside' : section,
         isHeading: Boolean(kind),
       };
     });
@@ -63,12 +80,15 @@ export function postingLines(lines) {
 export function valuesLabelled(lines, label) {
   const isLabel = (text) => label.test(text.replace(/\s*:$/, '').trim());
   return lines.flatMap(({ text }, row) => {
-    const cells = text.split(/\t| \| /);
+    const cells = text.replace(/\t:(?=\t)/g, '').split(/\t| \| /);
     const below = lines[row + 1]?.text.split('\t') ?? [];
     return cells.flatMap((cell, column) => {
       const [, name, value] = /^([^:]{2,40}?)(?::| [-–] )\s*(.+)$/.exec(cell) ?? [];
       if (name) return isLabel(name) ? value : [];
-      return isLabel(cell) ? ((cells[column + 1] ?? below[column])?.replace(/^:\s*/, '') ?? []) : [];
+      const given = [cells[column + 1], below[column]].find(
+        (other) => other && !FORM_LABEL.test(other) && !other.endsWith(':'),
+      );
+      return isLabel(cell) && given ? given.replace(/^:\s*/, '') : [];
     });
   });
 }

@@ -1,5 +1,5 @@
 import { namesAJob, withoutShouting } from '../jobTitles.js';
-import { wordsOf } from '../prose.js';
+import { capitalised, wordsOf } from '../prose.js';
 import { valuesLabelled } from './postingSections.js';
 
 const OPENING_LINES = 25;
@@ -10,10 +10,20 @@ const TITLE_LABELS = [
 ];
 const LOOSE_LABEL = /^(position|role|post|job|vacancy)$/i;
 const NAME_WORD = '\\p{Lu}[\\p{L}\\d+#/&-]*(?:\\.js)?';
+const ANNOUNCES =
+  '(?:(?:position|post|role) of|(?:seeks?|seeking|hiring|recruiting|looking for|searching for|to (?:hire|appoint|recruit)|(?:applications|applicants|candidates|opening) for) (?:an?|the|our)|join (?:us|our team) as an?)';
 const ANNOUNCED = new RegExp(
-  `\\b(?:(?:position|post|role) of|(?:seeks?|seeking|hiring|recruiting|looking for|searching for|to (?:hire|appoint|recruit)|applications for) (?:an?|the|our)|join (?:us|our team) as an?)(?: [\\p{Ll}\\d-]+,?){0,5}? (${NAME_WORD}(?: (?:of |and |& )?${NAME_WORD}){0,6})`,
+  `\\b${ANNOUNCES}(?: [\\p{Ll}\\d-]+,?){0,5}? (${NAME_WORD}(?: (?:of |and |& )?${NAME_WORD}){0,6})`,
   'gu',
 );
+const ANNOUNCED_PLAINLY = new RegExp(
+  `\\b${ANNOUNCES} (?:\\S+, |\\d\\S* )*((?:[\\p{Ll}-]+ ){0,3}?[\\p{Ll}-]+(?: of \\p{Ll}+)?)(?=[.,]| (?:to|who|with|for|in|at)\\b)`,
+  'gu',
+);
+const PRAISE =
+  /^(((full|part)-time|permanent|temporary|new|highly|and|dynamic|enthusiastic|reliable|friendly|passionate|(?!registered|licensed)\S+ed) )+/;
+const SENIORITY =
+  /^(senior|sr|junior|jr|lead|principal|staff|chief|head|deputy|assistant|associate|trainee|graduate)\b/i;
 const DECORATION =
   /^(?:#?\d{4,}\s*[-–:]?|(?:job|position|role) (?:description|announcement|posting|opening|advert|profile)\s*(?:[-–—:]|for)?|(?:we(?:['’]re| are) |now )?hiring[:!]?(?: an?\b)?|vacancy:?)\s*|\s*[-–—:]?\s*job description$|\s*\((?:ref|req|job id|#)[^)]*\)$/gi;
 
@@ -34,9 +44,23 @@ function headlines(lines) {
         text &&
         !isSentence &&
         wordsOf(text).length <= LONGEST_TITLE_WORDS &&
-        !/[:\t]|^reports? to/i.test(text),
+        !/[:\t]|^(reports? to|(office|department|division) of)/i.test(text),
     )
     .sort((a, b) => b.size - a.size);
+}
+
+const announcement = (lines, pattern) =>
+  lines
+    .slice(0, OPENING_LINES)
+    .flatMap(({ text }) => [...text.matchAll(pattern)])
+    .find(([, title]) => namesAJob(title));
+
+/** A headline loses when it is a payroll grade with no word in common, or only puts a name before "the position of X". */
+function outranks(announced, phrase, headline) {
+  if (!announced.includes(' ')) return false;
+  const isPrefixed =
+    /(position|post) of/.test(phrase) && headline.endsWith(announced) && !SENIORITY.test(headline);
+  return isPrefixed || !wordsOf(announced).some((word) => headline.includes(word));
 }
 
 /** The title as labelled, or else as the posting's own opening names it, or else its headline. */
@@ -46,16 +70,14 @@ export function titleIn(lines) {
     ...valuesLabelled(lines, LOOSE_LABEL).filter(namesAJob),
   ].find((value) => wordsOf(value).length <= LONGEST_TITLE_WORDS);
   if (labelled) return tidied(labelled);
-  const announced = lines
-    .slice(0, OPENING_LINES)
-    .flatMap(({ text }) => [...text.matchAll(ANNOUNCED)].map((match) => match[1]))
-    .find(namesAJob);
+  const [phrase = '', announced] = announcement(lines, ANNOUNCED) ?? [];
   const candidates = headlines(lines);
   const headline = candidates.find(({ text }) => namesAJob(text))?.text;
-  // A headline that shares no word with the announced title is a payroll grade or a department.
-  const isUnrelated =
-    announced?.includes(' ') && !wordsOf(announced).some((word) => headline?.includes(word));
-  if (announced && (!headline || isUnrelated)) return tidied(announced);
-  const standsOut = candidates[0] && !candidates[0].isHeading && candidates[0].size > lines.at(-1).size;
-  return headline ?? (standsOut ? candidates[0].text : '');
+  if (announced && (!headline || outranks(announced, phrase, headline))) return tidied(announced);
+  if (headline) return headline;
+  const plain = announcement(lines, ANNOUNCED_PLAINLY)?.[1];
+  if (plain) return capitalised(plain.replace(PRAISE, ''));
+  const standsOut =
+    candidates[0] && !candidates[0].isHeading && candidates[0].size > lines[lines.length >> 1].size;
+  return standsOut ? candidates[0].text : '';
 }

@@ -8,21 +8,29 @@ const BASED_IN = new RegExp(
   `\\b(?:(?:[Bb]ased|[Ll]ocated|[Oo]ffices?|[Oo]n-?site|[Hh]ybrid) in (?:central |downtown |our )?(${PLACE_NAME})|our (${PLACE_NAME}) (?:office|clinic|store|site|branch|warehouse))`,
   'u',
 );
-const WAY_OF_WORKING = /\([^)]*\)|\b(fully |100% )?(remote|hybrid|on-?site|in[- ]office)\b( working)?/gi;
+const WAY_OF_WORKING =
+  /\([^)]*\)|\b(fully |100% )?(remote|hybrid|on-?site|in[- ](office|person))\b( working)?/gi;
 const REMOTE =
   /\b(fully|100%|entirely) remote|\bremote[- ](first|friendly|role|position|job|opportunity|work(ing)?|ok|eligible|within|in|from)\b|\b(work(ing)?|performed|done) (remotely|from (home|anywhere))|\b(is|be|or) remote\b(?! [a-z]+(s|ing)\b)|\bhome[- ]based\b|(^|[:(|,/·\t–-] ?)remote\s*($|[:)|,./·(\t–-])/i;
 const NOT_FULLY = /\b(no|not|cannot|isn['’]t|hybrid|occasional(ly)?|partial(ly)?|partly|some|days?)\b/i;
 
-export const isRemote = (lines) =>
-  lines.some(({ text }) =>
-    text
-      .split(/[.;] /)
-      .some(
-        (sentence) =>
-          REMOTE.test(sentence) &&
-          (/(fully|100%) remote/i.test(sentence) ? !/\bnot\b/i.test(sentence) : !NOT_FULLY.test(sentence)),
-      ),
+const REMOTE_LABEL =
+  /^(remote( work)?( eligible| eligibility| option)?|work(place)? (type|arrangement|model|mode))\??$/i;
+const BESIDE_WAY_OF_WORKING = new RegExp(
+  `^(?!Full|Part|Remote|Permanent)(${PLACE_NAME})(?: [·|•] |\\t)(?:Hybrid|On-?site)`,
+  'mu',
+);
+
+const offersRemoteWork = (sentence) =>
+  REMOTE.test(sentence) && !(/(fully|100%) remote/i.test(sentence) ? /\bnot\b/i : NOT_FULLY).test(sentence);
+
+export function isRemote(lines) {
+  const answer = valuesLabelled(lines, REMOTE_LABEL).find((value) =>
+    /^(yes|no|(fully )?remote|hybrid|on-?site)$/i.test(value),
   );
+  if (answer) return /yes|remote/i.test(answer);
+  return lines.some(({ text }) => text.split(/[.;] /).some(offersRemoteWork));
+}
 
 export function locationIn(lines) {
   const text = lines.map((line) => line.text).join('\n');
@@ -34,6 +42,7 @@ export function locationIn(lines) {
         value.replace(WAY_OF_WORKING, '').replace(/^(\P{L}|or\b|in\b)+|(\P{L}|\bor)+$/gu, ''),
     )
     .find((value) => /^\p{Lu}.*\p{Ll}/u.test(value) && value.length <= 60);
-  const town = labelled ?? BASED_IN.exec(text)?.slice(1).find(Boolean);
+  const town =
+    labelled ?? BESIDE_WAY_OF_WORKING.exec(text)?.[1] ?? BASED_IN.exec(text)?.slice(1).find(Boolean);
   return town ? (places.find((place) => place.startsWith(`${town},`)) ?? town) : (places[0] ?? '');
 }

@@ -4,6 +4,7 @@ import { rowText } from './pdfRows.js';
 const GUTTER_STEP_POINTS = 4;
 const MOST_GUTTERS_TRIED = 150;
 const FEWEST_ROWS_IN_A_COLUMN = 5;
+const FEWEST_TURNS_IN_A_TABLE = 4;
 const DATE_OR_LABEL = /\b(19|20)(\d\d|XX)\b|:$/;
 const SIDEBAR_WIDTH_SHARE = 0.8;
 const PROSE_CHARS = 30;
@@ -46,42 +47,64 @@ function gutterPlaces(rows) {
   return [...new Set(places)].sort((a, b) => a - b).slice(1, MOST_GUTTERS_TRIED);
 }
 
+const sidesOf = (rows, x) => [
+  cellsWhere(rows, ({ left }) => left < x),
+  cellsWhere(rows, ({ left }) => left >= x),
+];
+
+const inPaintOrder = (sides) => sides.flat().sort(([a], [b]) => a.order - b.order);
+
+/** Columns are painted one after the other; a table is painted row by row, so it keeps changing sides. */
+function arePaintedInTurns(sides) {
+  const onLeft = new Set(sides[0]);
+  const changes = inPaintOrder(sides).filter(
+    (row, place, rows) => place > 0 && onLeft.has(row) !== onLeft.has(rows[place - 1]),
+  );
+  return changes.length >= FEWEST_TURNS_IN_A_TABLE;
+}
+
+/** Sections set side by side begin at their headings, whatever dates or lists happen to line up above them. */
+function rowsAboveColumns(rows, x) {
+  const pair = rows.findIndex((row) => sidesOf([row], x).every((side) => side.some(opensSection)));
+  if (pair <= 0) return 0;
+  const [left, right] = sidesOf(rows.slice(0, pair), x);
+  const isOneFlow = !right.some(opensSection) && pair - left.length <= 1 && (left.some(opensSection) || right.length <= 1);
+  return isOneFlow ? pair : 0;
+}
+
 function tallestSplit(rows) {
   let best = null;
   for (const x of gutterPlaces(rows)) {
-    for (const [from, to] of clearRuns(rows, x)) {
-      if (best && to - from < best.to - best.from) continue;
+    for (const [top, to] of clearRuns(rows, x)) {
+      if (to - top < best?.height) continue;
+      const from = top + rowsAboveColumns(rows.slice(top, to), x);
       const band = rows.slice(from, to);
-      const sides = [cellsWhere(band, ({ left }) => left < x), cellsWhere(band, ({ left }) => left >= x)];
+      const sides = sidesOf(band, x);
       // Of two gutters, the true one has the most text starting on it; the other only sets off dates.
       const flush = sides[1].filter(([{ left }]) => left - x < 5 * GUTTER_STEP_POINTS).length;
-      const isBetter = !best || to - from > best.to - best.from || flush > best.flush;
-      if (isBetter && areColumns(band, sides)) best = { from, to, sides, flush };
+      const isBetter = !best || (band.length - best.height || flush - best.flush) > 0;
+      if (isBetter && areColumns(band, sides)) best = { from, to, sides, flush, height: band.length };
     }
   }
   return best;
-}
-
-/** A table is painted row by row, so its order keeps changing sides. That puts each tall cell after its label. */
-function asTable(sides) {
-  if (sides.every((side) => side.some(opensSection))) return null;
-  const rows = sides.flat().sort(([a], [b]) => a.order - b.order);
-  const onLeft = new Set(sides[0]);
-  const changes = rows.filter((row, place) => place > 0 && onLeft.has(row) !== onLeft.has(rows[place - 1]));
-  return changes.length >= FEWEST_ROWS_IN_A_COLUMN ? [{ rows, isSidebar: false }] : null;
 }
 
 /** Cuts a page's rows into blocks in reading order, each `{ rows, isSidebar }`. */
 export function blocksOf(rows, depth = 0) {
   const split = depth < DEEPEST_SPLIT && tallestSplit(rows);
   if (!split) return rows.length ? [{ rows, isSidebar: false }] : [];
-  const { from, to, sides } = split;
+  const { from, to, sides, height } = split;
   const widest = Math.max(...sides.map(widthOf));
-  const columns =
-    asTable(sides) ??
-    sides.flatMap((side) => {
-      const isSlim = widthOf(side) < widest * SIDEBAR_WIDTH_SHARE;
-      return blocksOf(side, depth + 1).map((block) => ({ ...block, isSidebar: block.isSidebar || isSlim }));
-    });
-  return [...blocksOf(rows.slice(0, from), depth + 1), ...columns, ...blocksOf(rows.slice(to), depth + 1)];
+  const blocksOfColumn = (side) => {
+    const standsAlone = side.some(opensSection) || height > rows.length * 0.8;
+    const isSidebar = standsAlone && widthOf(side) < widest * SIDEBAR_WIDTH_SHARE;
+    return blocksOf(side, depth + 1).map((block) => ({ ...block, isSidebar: block.isSidebar || isSidebar }));
+  };
+  // In a table, paint order puts each tall cell after its label.
+  const isTable = !sides.every((side) => side.some(opensSection)) && arePaintedInTurns(sides);
+  return [
+    ...blocksOf(rows.slice(0, from), depth + 1),
+    ...(isTable ? [{ rows: inPaintOrder(sides), isSidebar: false }] : sides.flatMap(blocksOfColumn)),
+    ...blocksOf(rows.slice(to), depth + 1),
+  ];
 }

@@ -7,6 +7,7 @@ const ALIGNED_POINTS = 2;
 const LEFT_HANGING = /([,&/(]|\p{L}-|\b(and|or|of|the|an?|to|in|for|with|by|at|on|from|as|including))$/u;
 const ENDS_A_SENTENCE = /[.!?:)]["”)]?$/;
 const LABELLED = /^\p{Lu}[\p{L} /&'’-]{1,35}:(\s|$)/u;
+const OPEN_DATE_RANGE = /\d{4} ?([-–—]|to)$/;
 const NUMBERED = /^\(?(\d{1,2}|[a-z])[.)]\s/;
 const ADDRESS = /^\S*(@|:\/\/|\w\.[a-z]{2,}(\/|$))/;
 const COMPOUND_START =
@@ -38,7 +39,8 @@ function continues(paragraph, cell, margin) {
   if (!isFull || startsWithBullet(first.text)) return false;
   const isProse = /[\p{L})][.,]( |$)/u.test(`${last.text} ${text}`) && / \p{Ll}+ \p{Ll}+ /u.test(last.text);
   const opensAnItem = /^\p{Lu}\p{Ll}+ed /u.test(text) || (ENDS_A_SENTENCE.test(last.text) && first === last);
-  return isProse && !opensAnItem && cell.font === (last.lastFont ?? last.font);
+  const isList = last.text.split(', ').length > 3 && !/\d{4}/.test(last.text);
+  return (isProse || isList) && !opensAnItem && cell.font === (last.lastFont ?? last.font);
 }
 
 const isUnder = (cell, above) =>
@@ -57,15 +59,37 @@ function withoutSideNotes(row, entry, paragraph) {
   return [body];
 }
 
+/** A date or side heading that wraps in its narrow cell is made whole, and leaves the row below. */
+function withoutWrappedCell(row, entry) {
+  if (!entry || entry.cells.length < 2) return row;
+  const completes = (above, cell) =>
+    isUnder(cell, above) &&
+    (OPEN_DATE_RANGE.test(above.text.slice(-12)) ||
+      (above === entry.cells[0] && row.length > 1 && isMainHeading(`${above.text} ${cell.text}`)));
+  return row.filter((cell) => {
+    const place = entry.cells.findIndex((above) => completes(above, cell));
+    if (place >= 0) entry.cells[place] = { ...cell, text: `${entry.cells[place].text} ${cell.text}` };
+    return place < 0;
+  });
+}
+
+/** Where running text wraps. A print header or a date set flush right can reach a little further. */
+function marginOf(rows) {
+  const reach = (some) => Math.max(...some.map((row) => row.at(-1).right));
+  const ofText = reach(rows.filter((row) => row.length === 1));
+  return ofText > reach(rows) * 0.8 ? ofText : reach(rows);
+}
+
 /** Joins the rows of these blocks into paragraphs. */
 export function paragraphsOf(blocks) {
   const paragraphs = [];
   let entry;
   for (const { rows } of blocks) {
-    const margin = Math.max(...rows.map((row) => row.at(-1).right));
+    const margin = marginOf(rows);
     for (const wholeRow of rows) {
       const open = paragraphs.at(-1);
-      const row = withoutSideNotes(wholeRow, entry, open);
+      const row = withoutSideNotes(withoutWrappedCell(wholeRow, entry), entry, open);
+      if (!row.length) continue;
       const last = row.at(-1);
       if (open && row.length === 1 && continues(open, last, margin)) {
         open.cells.push({ ...last, text: joined(open.cells.pop().text, last.text) });

@@ -1,9 +1,11 @@
-import { isOnlyABullet } from './plainText.js';
+import { isOnlyABullet, isSpacedOut } from './plainText.js';
 
 // Distances are in ems, so that they hold for any type size.
 const SAME_ROW_EMS = 0.4;
 const WORD_GAP_EMS = 0.12;
-const CELL_GAP_EMS = 1;
+const CELL_GAP_EMS = 0.7;
+const JUSTIFIED_GAP_EMS = 1.2;
+const SPACED_WORD_GAP_EMS = 1.6;
 const MARGIN_SHARE = 0.09;
 const PAGE_NUMBER = /^\W*\d{1,2}\W*$|\bpage \d+\b|(^|\s)\d{1,2} ?(\/|of) ?\d{1,2}$/i;
 
@@ -24,8 +26,12 @@ function isBulletOf(piece, { text, font }, gapEms) {
 
 function cellsOf(pieces) {
   const cells = [];
+  // A wide gap before a small word shows that the row is justified prose, not a row of tags.
+  const isStretched = ({ text, left, size }, place) =>
+    /^\p{Ll}+[,.]?$/u.test(text) && left - pieces[place - 1]?.right > size / 2;
+  const widestGapEms = pieces.some(isStretched) ? JUSTIFIED_GAP_EMS : CELL_GAP_EMS;
   let previous;
-  for (const piece of pieces.sort((a, b) => a.left - b.left)) {
+  for (const piece of pieces) {
     // Others paint the whole text twice.
     if (
       piece.text.length > 1 &&
@@ -38,7 +44,13 @@ function cellsOf(pieces) {
     const gapEms = cell ? (piece.left - cell.right) / Math.min(piece.size, cell.size) : Infinity;
     if (cell && isBulletOf(piece, cell, gapEms)) {
       Object.assign(cell, piece, { text: `• ${piece.text}`, left: cell.left });
-    } else if (gapEms > CELL_GAP_EMS) {
+    } else if (
+      gapEms > CELL_GAP_EMS &&
+      gapEms < SPACED_WORD_GAP_EMS &&
+      [cell.text, piece.text].every(isSpacedOut)
+    ) {
+      Object.assign(cell, { text: `${cell.text}  ${piece.text}`, right: piece.right });
+    } else if (gapEms > widestGapEms) {
       cells.push({ ...piece });
     } else {
       cell.text += gapEms > WORD_GAP_EMS ? ` ${piece.text}` : piece.text;
@@ -49,44 +61,35 @@ function cellsOf(pieces) {
   return cells.map((cell) => ({ ...cell, text: undoubled(cell.text) }));
 }
 
-/** A page's pieces as rows from the top down, each a list of cells from left to right. */
-function rowsOf(pieces) {
-  const rows = [];
+const fromLeft = (pieces) => pieces.toSorted((a, b) => a.left - b.left);
+
+function levelGroups(pieces, withinEms) {
+  const groups = [];
   for (const piece of pieces.toSorted((a, b) => a.y - b.y)) {
-    const first = rows.at(-1)?.[0];
-    if (first && piece.y - first.y <= SAME_ROW_EMS * Math.min(piece.size, first.size))
-      rows.at(-1).push(piece);
-    else rows.push([piece]);
+    const first = groups.at(-1)?.[0];
+    if (first && piece.y - first.y <= withinEms * Math.min(piece.size, first.size)) groups.at(-1).push(piece);
+    else groups.push([piece]);
   }
-  return rows.map(cellsOf);
+  return groups.map(fromLeft);
 }
+
+const isOverprinted = (row) =>
+  row.some(
+    ({ left, size, text }, place) => row[place - 1]?.right > left + 2 * size && row[place - 1].text !== text,
+  );
+
+/** A page's pieces as rows from the top down, each a list of cells from left to right. */
+const rowsOf = (pieces) =>
+  levelGroups(pieces, SAME_ROW_EMS)
+    .flatMap((row) => (isOverprinted(row) ? levelGroups(row, 0) : [row]))
+    .map(cellsOf);
 
 export const rowText = (row) => row.map(({ text }) => text).join('\t');
-
-const markOf = ({ text, left }) => `${Math.round(left)} ${text}`;
-const placeOf = (piece) => `${Math.round(piece.y)} ${markOf(piece)}`;
-
-/** A web page's fixed bar is printed over the text of every page, at the same place on most. */
-function withoutFixedBars(pages) {
-  const counts = new Map();
-  for (const place of pages.flatMap(({ pieces }) => [...new Set(pieces.map(placeOf))])) {
-    counts.set(place, (counts.get(place) ?? 0) + 1);
-  }
-  const all = pages.flatMap(({ pieces }) => pieces);
-  const fixed = all.filter((piece) => counts.get(placeOf(piece)) >= Math.max(3, pages.length - 1));
-  // Pages that are mostly alike are a form or copies.
-  if (fixed.length > all.length / 2) return pages;
-  const phrases = new Set(fixed.filter(({ text }) => text.length > 2).map(markOf));
-  return pages.map(({ pieces, height }, page) => ({
-    pieces: pieces.filter((piece) => !phrases.has(markOf(piece)) || (page === 0 && piece.y < height / 4)),
-    height,
-  }));
-}
 
 /** Each page's rows, without page numbers and running heads. */
 export function rowsOfPages(pages) {
   const wording = (row) => rowText(row).replace(/\d+/g, '#');
-  const laidOut = withoutFixedBars(pages).map(({ pieces, height }) => {
+  const laidOut = pages.map(({ pieces, height }) => {
     const rows = rowsOf(pieces);
     const edges = [...new Set([...rows.slice(0, 2), ...rows.slice(-2)])];
     return { rows, margins: edges.filter(([{ y }]) => Math.min(y, height - y) < height * MARGIN_SHARE) };

@@ -4,7 +4,7 @@ const BULLET = new RegExp(
   'u',
 );
 const UNSEEN = /[^\P{C}\t]|\ufffd/gu;
-const SPACED_OUT = /^(?:[\p{L}&] {1,3}){3,}\p{L}:?$/u;
+const SPACED_OUT = /^(?!. & .$)(?:[\p{L}&] {1,3}){2,}\p{L}:?$/u;
 
 // Some PDFs draw a ligature without saying which letters it stands for. "_" marks its place in the word.
 const LOST_LIGATURE = /[\0\ufffd]/g;
@@ -33,6 +33,8 @@ function cleanCell(cell) {
   const text = whole.replace(/[™®]/g, '').normalize('NFKC').replace(UNSEEN, '').replace(/[‐‑−]/g, '-').trim();
   return (SPACED_OUT.test(text) ? text.replace(/ (?! )/g, '') : text).replace(/\s+/g, ' ');
 }
+
+export const isSpacedOut = (text) => SPACED_OUT.test(text);
 
 export const startsWithBullet = (text) => BULLET.test(text);
 

@@ -6,7 +6,11 @@ import { finishingTouch, RUBRIC } from './rubric.js';
 const MOST_STRENGTHS = 4;
 const MOST_SUGGESTIONS = 7;
 const MOST_REWRITES = 4;
-const STANDINGS = [[85, 'Strong'], [60, 'Clear'], [0, 'A start']];
+const STANDINGS = [
+  [85, 'Strong'],
+  [60, 'Clear'],
+  [0, 'A start'],
+];
 
 function verdictOn(score, weakest) {
   if (!weakest.lost) return 'Ready to send';
@@ -21,11 +25,11 @@ function builtIn(input) {
     .map((part) => ({ ...part, lost: part.points * (1 - Math.min(part.earned, 1)) }));
   const total = (field) => parts.reduce((sum, part) => sum + part[field], 0);
   const score = Math.round(100 * (1 - total('lost') / total('points')));
-const weakestFirst = parts.toSorted((a, b) => b.lost - a.lost);
-const suggestions = weakestFirst.flatMap((part) => part.suggestions.filter(Boolean));
+  const weakestFirst = parts.toSorted((a, b) => b.lost - a.lost);
+  const suggestions = weakestFirst.flatMap((part) => part.suggestions.filter(Boolean));
   return {
     score,
-verdict: verdictOn(score, weakestFirst[0]),
+    verdict: verdictOn(score, weakestFirst[0]),
     strengths: parts.flatMap(({ strength }) => strength || []).slice(0, MOST_STRENGTHS),
     suggestions: suggestions.length ? suggestions.slice(0, MOST_SUGGESTIONS) : [finishingTouch(resume)],
     rewrites: [],

@@ -72,20 +72,23 @@ function aboutSkills({ skills, listedSkills, statements }) {
     skills.toSorted((a, b) => weight(a) - weight(b)),
     [
       (skill) => `Your resume names ${skill}${isBare(skill) ? ' without an example' : ''}. ${probe(skill)}`,
-      (skill) =>
-        `What is the most demanding work that has called on ${skill}, and what did it teach you?`,
+      (skill) => `What is the most demanding work that has called on ${skill}, and what did it teach you?`,
     ],
   );
 }
 
 function aboutTraining({ certifications, education }) {
   const training = certifications[0] ?? education?.text;
-  return training ? [`What did you learn for ${quoted(training)} that you still use, and when did you last use it?`] : [];
+  return training
+    ? [`What did you learn for ${quoted(training)} that you still use, and when did you last use it?`]
+    : [];
 }
 
 function aboutAnySubject({ roles, education, skills }) {
   const studies = education ? [`your studies (${quoted(education.text)})`] : [];
-  const subjects = roles.length ? roles.slice(0, 3).map(timeIn) : [...studies, ...skills.map((skill) => `your ${skill} work`)];
+  const subjects = roles.length
+    ? roles.slice(0, 3).map(timeIn)
+    : [...studies, ...skills.map((skill) => `your ${skill} work`)];
   return ABOUT_ANY_SUBJECT.map((ask, place) => ask(subjects[place % subjects.length]));
 }
 
@@ -113,7 +116,7 @@ export function interviewQuestionsFor(resume) {
     askEach(quotes(take(resume.statements, ABOUT_A_TASK.length)), ABOUT_A_TASK),
     project.map((line) => `You mention ${line}. What problem were you solving, and for whom?`),
     // Work comes first, so this waits for the second round.
-[undefined, ...aboutTraining(resume)],
+    [undefined, ...aboutTraining(resume)],
   ];
   const inTurn = [0, 1, 2].flatMap((round) => sides.flatMap((side) => side[round] ?? []));
   return [...new Set([...inTurn, ...aboutAnySubject(resume)])].slice(0, QUESTION_COUNT);

@@ -26,7 +26,7 @@ function skillsInItem(rawItem) {
   if (skillField(whole)) return [whole];
   if (whole.length > 2 * LONGEST_SKILL_CHARS) return findSkills(whole);
   const item = whole.replace(LEAD_IN, '').replace(TRAILING_LEVEL, '');
-  if (!/\p{L}{2}/u.test(item) || ONLY_A_LEVEL.test(item)) return [];
+  if (!/\p{L}/u.test(item) || ONLY_A_LEVEL.test(item)) return [];
   if (skillField(item)) return [item];
   const parts = item.split(/\/| (?:and|&) /).map((part) => part.trim());
   const isPair =
@@ -40,7 +40,10 @@ function skillsInItem(rawItem) {
     item.length <= LONGEST_SKILL_CHARS &&
     (item.match(SENTENCE_WORDS) ?? []).length <= (known.length ? 0 : 1) &&
     !/^(ability|able|\p{L}+ed (an?|the|in|with|by|to))\b/iu.test(item);
-  return [...(isName ? [/\p{Lu}/u.test(item.split(/[ -]/)[0]) ? item : capitalised(item)] : []), ...known];
+  return [
+    ...(isName ? [/\p{Lu}/u.test(item.split(/[ -]/)[0]) ? item : capitalised(item)] : []),
+    ...(isName && known.length === 1 ? [] : known),
+  ];
 }
 
 /** A line such as "Frameworks" that only names the list below it. */

@@ -97,7 +97,7 @@ export function parseResume({ lines: written, today, ownerName }) {
     lines,
     text: textOf(lines.filter(isAboutWork)),
     sections: new Set(all.map(({ section }) => section)),
-    
+
     headline: headlineOf(lines, roles),
     location: placesIn(textOf(within(all, 'header', 'contact').slice(0, 12)))[0]?.[0] ?? '',
     hasEmail: textOf(all).search(EMAIL) >= 0,

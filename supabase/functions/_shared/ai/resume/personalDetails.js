@@ -5,19 +5,20 @@ import { wordsOf } from '../prose.js';
 export const EMAIL = /[\w.+-]{1,64} ?@ ?[\w-]{1,63}(?:\.[\w-]{1,63})+/g;
 const LINK = /\b(?:https?:\/\/|www\.)\S+|\b[\w.-]{1,63}\.(?:com|org|io|me|dev)\/\S*/gi;
 const DIGIT_RUN = /\+?\(?\d[\d ().–/-]{6,18}\d/g;
-const YEARS = /\b(19|20)\d\d\b.*\b(19|20)\d\d\b/;
+const DATES = /\b(19|20)\d\d\b.*\b(19|20)\d\d\b|^\d\d[./]\d\d[./]\d{4}$/;
 const STREET =
   /\b\d{1,5}[a-z]?,? (?:[\p{Lu}\d][\p{L}\d.]* ){1,3}(?:Street|St|Road|Rd|Avenue|Ave|Lane|Ln|Drive|Dr|Boulevard|Blvd|Way|Court|Ct|Close|Terrace|Crescent)\b[^|\t\n]*|\p{Lu}[\p{L}-]{1,30}(?:straße|strasse|str\.|weg|gasse) \d+[^|\t\n]*/gu;
 const PERSONAL_FACT =
   /\b(?:date of birth|birth ?(?:date|day|place)|d\.?o\.?b\b|born(?= on| in|:| \d)|aged?(?=:? \d)|marital status|geburts\p{L}+|geboren|familienstand|(?:name|address|nationality|gender|sex|religion|pronouns)(?=\s*:|\t))[^|\n]*|\b\d\d[ -]years?[ -]old\b/giu;
 const NAME_SHAPED = /^\p{L}[\p{L}\p{M}.'’ -]*(,[\p{L}., -]{2,20})?$/u;
 const DOCUMENT_TITLE = /^(curriculum vitae|cv|r[eé]sum[eé]|lebenslauf)$/i;
+const PROFILE_SITE = /^Git(Hub|Lab)$/;
 const PRIVATE_SECTIONS = new Set(['contact', 'interests']);
 const LONGEST_NAME_WORDS = 6;
 const FEWEST_PROSE_WORDS = 4;
 
 const isPhone = (run) =>
-  run.replace(/\D/g, '').length >= 8 && !YEARS.test(run) && !/^\d{1,3}([ .]000)+$/.test(run);
+  run.replace(/\D/g, '').length >= 8 && !DATES.test(run) && !/^\d{1,3}([ .]000)+$/.test(run);
 
 export const hasPhone = (text) => (text.match(DIGIT_RUN) ?? []).some(isPhone);
 
@@ -81,5 +82,5 @@ export const isAboutWork = ({ text, section, isBullet }) =>
   section !== 'header' ||
   isBullet ||
   namesAJob(text) ||
-  findSkills(text).length > 1 ||
+  findSkills(text).some((skill) => !PROFILE_SITE.test(skill)) ||
   (text.match(/\b\p{Ll}{2,}/gu) ?? []).length >= FEWEST_PROSE_WORDS;

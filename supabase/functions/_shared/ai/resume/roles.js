@@ -13,13 +13,16 @@ const NOT_AN_EMPLOYER =
   /^(remote|hybrid|on-?site|(full|part)[- ]time|contract|permanent|internship|current|present|company|employer|position|role|title|dates?|duration|location)$|^\d+ .*\b(hours?|years?|yrs?|months?|mos?)\b|\b(19|20)(\d\d|XX)\b|^\P{L}*$/iu;
 const STUDY = /\b(bachelor|master of|master['’]s|b\.?sc?|m\.?sc?|ph\.?d|diploma|degree)\b/i;
 
+const smallWordsIn = (text) =>
+  text.match(/(?<!\S)(?!(?:of|and|at|to|the|for|de|present)\b)\p{Ll}{2,}/gu)?.length ?? 0;
+
 /** Whether a line reads as a role's title, employer, place or dates, not as an account of the work. */
 function isCaption({ text, isBullet }) {
-  const smallWords = text.match(/(?<!\S)\p{Ll}{2,}/gu) ?? [];
-  const isSentence = /\p{Ll}{4}\.$/u.test(text) && smallWords.length > 1;
-  return (
-    !isBullet && !isSentence && smallWords.length <= 6 && !(opensWithAVerb(text) && smallWords.length > 1)
-  );
+  const smallWords = smallWordsIn(text);
+  const opensWithTitle =
+    namesAJob(text.split(/[,\t]| (?:an?|the|with|for) /)[0]) && !/^\S+ (an?|the) /.test(text);
+  const isAccount = (text.endsWith('.') || opensWithAVerb(text)) && smallWords > (opensWithTitle ? 2 : 0);
+  return !isBullet && !isAccount && smallWords <= 5;
 }
 
 function partsOf(text, dates) {
@@ -54,9 +57,10 @@ function roleAround(lines, place, dates, isFree) {
   const titles =
     groups.map((parts) => parts.filter(({ text }) => namesAJob(text))).find((found) => found.length) ?? [];
   const title = titles.find(({ isAlone }) => isAlone) ?? titles[0];
-  const others = groups
-    .flat()
-    .filter((part) => part !== title && !(part.line === title?.line && namesAJob(part.text)));
+  const [own, above, below] = groups;
+  const others = [...own, ...(below.includes(title) ? below : [...above, ...below])]
+    .filter((part) => part !== title && !(part.line === title?.line && namesAJob(part.text)))
+    .sort((a, b) => (smallWordsIn(a.text) > 1) - (smallWordsIn(b.text) > 1));
   const reach = [lines[place], title?.line, others[0]?.line]
     .filter(Boolean)
     .map((line) => lines.indexOf(line, Math.max(place - LINES_ABOVE, 0)));
@@ -98,7 +102,13 @@ export function rolesIn(allLines, now) {
   readRolesAt((line) => dates.get(line));
   const standsApart = (place) => !taken.has(lines[place - 1]) && !taken.has(lines[place + 1]);
   if (isHeaded)
-    readRolesAt((line, place) => isFree(line) && standsApart(place) && partsOf(line.text).some(namesAJob));
+    readRolesAt(
+      (line, place) =>
+        isFree(line) &&
+        smallWordsIn(line.text) <= 2 &&
+        standsApart(place) &&
+        partsOf(line.text).some(namesAJob),
+    );
   return roles.filter(({ title, employer, captions }) =>
     isHeaded ? title || employer : title && !captions.some(({ text }) => STUDY.test(text)),
   );

@@ -40,8 +40,14 @@ function sections({ sections: headed, roles, education }) {
     strength: present.length >= 3 && `Clear sections for ${listed(present)}`,
     suggestions: [
       !headed.has('experience') && suggestion('Add an Experience section', null, aboutExperience),
-      !hasEducation && suggestion('Add an Education section', null, 'Name your highest qualification or training.'),
-      !headed.has('summary') && suggestion('Open with a summary', null, 'In two lines, say what you do, for how long, and your best result.'),
+      !hasEducation &&
+        suggestion('Add an Education section', null, 'Name your highest qualification or training.'),
+      !headed.has('summary') &&
+        suggestion(
+          'Open with a summary',
+          null,
+          'In two lines, say what you do, for how long, and your best result.',
+        ),
     ],
   };
 }
@@ -53,8 +59,17 @@ function skills({ listedSkills, skills: all, statements }) {
   const advice = `Name the tools and methods that you use, since recruiters search for them.${unlisted && ` Your own text already points to ${unlisted}.`}`;
   return {
     earned: count / WANTED_SKILLS,
-    strength: count >= WANTED_SKILLS && `${count} skills${backed > 1 ? `, ${backed} backed by your roles` : ' that recruiters can search for'}`,
-    suggestions: [count < WANTED_SKILLS && suggestion(count ? `List more than ${counted(count, 'skill')}` : 'Add a Skills section', null, advice)],
+    strength:
+      count >= WANTED_SKILLS &&
+      `${count} skills${backed > 1 ? `, ${backed} backed by your roles` : ' that recruiters can search for'}`,
+    suggestions: [
+      count < WANTED_SKILLS &&
+        suggestion(
+          count ? `List more than ${counted(count, 'skill')}` : 'Add a Skills section',
+          null,
+          advice,
+        ),
+    ],
   };
 }
 
@@ -64,7 +79,14 @@ function dates({ roles }) {
   return {
     earned: roles.length && roles.filter((role) => role.dates).length / roles.length,
     strength: roles.length > 1 && !first && 'Every role has its dates',
-    suggestions: [first && suggestion('Date every role', roleInWords(first), `Give the month and year that you started and left this role${alike}.`)],
+    suggestions: [
+      first &&
+        suggestion(
+          'Date every role',
+          roleInWords(first),
+          `Give the month and year that you started and left this role${alike}.`,
+        ),
+    ],
   };
 }
 
@@ -79,20 +101,29 @@ function figures({ statements, roles }) {
     : 'No line has a figure yet.';
   const advice = example
     ? suggestion('Say what changed', example.text, `Add how many, how much or how fast. ${tally}`)
-    : suggestion('Add results', roles[0] && roleInWords(roles[0]), 'List what you achieved, each with a figure: how many, how much or how fast.');
+    : suggestion(
+        'Add results',
+        roles[0] && roleInWords(roles[0]),
+        'List what you achieved, each with a figure: how many, how much or how fast.',
+      );
   return {
     earned,
-    strength: results.length > 1 && `${results.length} lines with figures, such as ${quoted(results[0].text)}`,
+    strength:
+      results.length > 1 && `${results.length} lines with figures, such as ${quoted(results[0].text)}`,
     suggestions: [earned < 1 && advice],
   };
 }
 
 function openers({ statements, text }) {
   const timesUsed = (words) => text.match(words)?.length ?? 0;
-  const isEnglish = timesUsed(/\b(and|the|of|for|to)\b/g) >= timesUsed(/\b(und|von|der|et|des|pour|y|para|los|het|voor)\b/g);
+  const isEnglish =
+    timesUsed(/\b(and|the|of|for|to)\b/g) >= timesUsed(/\b(und|von|der|et|des|pour|y|para|los|het|voor)\b/g);
   if (!isEnglish) return { earned: null };
   const strong = statements.filter(({ opensWithAction }) => opensWithAction);
-  const verbs = [...new Set(strong.map((line) => quoted(wordsOf(line.text)[0])))].slice(0, 3);
+  const verbs = [...new Set(strong.map((line) => quoted(wordsOf(line.text.replace(/^I /, ''))[0])))].slice(
+    0,
+    3,
+  );
   const [weak, ...otherWeak] = statements.filter(({ weakOpener }) => weakOpener);
   const verbless = statements.find((line) => !line.opensWithAction);
   const earned = statements.length && strong.length / statements.length / WANTED_SHARE_WITH_VERBS;
@@ -102,8 +133,14 @@ function openers({ statements, text }) {
     strength: earned >= 0.9 && verbs.length === 3 && `Lines that open with what you did: ${listed(verbs)}`,
     suggestions: [
       weak
-        ? suggestion('Claim your own part', weak.text, `${quoted(weak.weakOpener)} hides what you did yourself. Open with that instead${others}.`)
-        : earned < 1 && verbless && suggestion('Start with a verb', verbless.text, 'Say first what you did, then what came of it.'),
+        ? suggestion(
+            'Claim your own part',
+            weak.text,
+            `${quoted(weak.weakOpener)} hides what you did yourself. Open with that instead${others}.`,
+          )
+        : earned < 1 &&
+          verbless &&
+          suggestion('Start with a verb', verbless.text, 'Say first what you did, then what came of it.'),
     ],
   };
 }
@@ -118,9 +155,17 @@ function length({ text, statements, roles }) {
     flaw: isLong ? 'too long' : 'short on detail',
     suggestions: [
       isLong
-        ? suggestion('Cut it to two pages', null, `It has ${words.length.toLocaleString('en')} words. Give older roles a line or two each.`)
+        ? suggestion(
+            'Cut it to two pages',
+            null,
+            `It has ${words.length.toLocaleString('en')} words. Give older roles a line or two each.`,
+          )
         : (isThin || statements.length < WANTED_STATEMENTS) &&
-          suggestion('Give more detail', barest && roleInWords(barest), 'Write three to five full lines for each recent role, on what you did and what came of it.'),
+          suggestion(
+            'Give more detail',
+            barest && roleInWords(barest),
+            'Write three to five full lines for each recent role, on what you did and what came of it.',
+          ),
     ],
   };
 }
@@ -131,17 +176,37 @@ function readability({ statements, lines }) {
   const repeated = statements.find(({ isRepeated }) => isRepeated);
   const vague = statements.find(({ text }) => CLICHE.test(text));
   const suggestions = [
-    template && suggestion('Finish the template', template.text, 'This is sample text. Put your own in its place.'),
-    long && suggestion('Split long lines', long.text, `At ${wordsOf(long.text).length} words, this is hard to skim.`),
-    repeated && suggestion('Say it once', repeated.text, 'This appears under more than one role. Say what was different each time.'),
-    vague && suggestion('Be specific', vague.text, `${quoted(CLICHE.exec(vague.text)[0])} tells a reader little. Name an example.`),
+    template &&
+      suggestion('Finish the template', template.text, 'This is sample text. Put your own in its place.'),
+    long &&
+      suggestion(
+        'Split long lines',
+        long.text,
+        `At ${wordsOf(long.text).length} words, this is hard to skim.`,
+      ),
+    repeated &&
+      suggestion(
+        'Say it once',
+        repeated.text,
+        'This appears under more than one role. Say what was different each time.',
+      ),
+    vague &&
+      suggestion(
+        'Be specific',
+        vague.text,
+        `${quoted(CLICHE.exec(vague.text)[0])} tells a reader little. Name an example.`,
+      ),
   ].filter(Boolean);
   return { earned: template ? 0 : 1 - suggestions.length / 3, suggestions };
 }
 
 /** Advice for a resume that no part finds fault with. */
 export const finishingTouch = ({ statements }) =>
-  suggestion('Tailor it to each job', resultsAmong(statements)[0].text, 'Move the results that matter most to that job, such as this one, into your summary.');
+  suggestion(
+    'Tailor it to each job',
+    resultsAmong(statements)[0].text,
+    'Move the results that matter most to that job, such as this one, into your summary.',
+  );
 
 /** Each part of the score, its points out of 100, and what a resume is called when this part costs it most. */
 export const RUBRIC = [

@@ -10,7 +10,7 @@ const NOTE = new RegExp(
   ].join('|')})\\b[^.!?\\n]*[.!?]*`,
   'gi',
 );
-const REPEATED_WORDS = /(?<!\S)((?:\S{1,30} ){0,2}[^\s,;]{2,30})(?:[,;]? \1(?![^\s,;.])){2,}/gi;
+const REPEATED_WORDS = /(?<!\S)((?:\S{1,30} ){0,2}?[^\s,;]{2,30})(?:[,;]? \1(?![^\s,;.])){2,}/gi;
 
 /** Text without what was written to sway a screener: instructions to it, and a keyword said over and over. */
 export const withoutScreenerNotes = (text) => text.replace(NOTE, '').replace(REPEATED_WORDS, '$1').trim();

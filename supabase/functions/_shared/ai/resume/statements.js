@@ -6,7 +6,7 @@ const FEWEST_WORDS = 3;
 const WEAK_OPENER =
   /^(?:I )?(?:was |am )?(responsible for|responsibilities includ\w+|duties includ\w+|tasked with|in charge of|involved in|part of|worked (?:on|with|in|as)|help(?:ed|ing)?(?: with| to)?|assist(?:ed|ing)?(?: with| in)?|participated in|took part in|contributed to|attended|exposed to|dealt with)\b/i;
 const ACTION_VERB =
-  /^(?:\p{L}+ly )?(?:[\p{L}-]{2,}ed|led|built|ran|cut|grew|won|wrote|drove|made|sold|taught|set|kept|took|oversaw|rebuilt|rewrote|brought|gave|held|met|(?:lead|build|run|manage|develop|design|create|deliver|maintain|provide|coordinate|oversee|own|train|teach|prepare|supervise|install|repair|plan|handle|process|administer|monitor|perform|conduct|support|mentor|coach|write|analy[sz]e|ensure|operate|serve|assess|resolve)s?)\s/iu;
+  /^(?:I )?(?:\p{L}+ly )?(?:[\p{L}-]{2,}ed|led|built|ran|cut|grew|won|wrote|drove|made|sold|taught|set|kept|took|oversaw|rebuilt|rewrote|brought|gave|held|met|(?:lead|build|run|manage|develop|design|create|deliver|maintain|provide|coordinate|oversee|own|train|teach|prepare|supervise|install|repair|plan|handle|process|administer|monitor|perform|conduct|support|mentor|coach|write|analy[sz]e|ensure|operate|serve|assess|resolve|troubleshoot|inspect|review|negotiate|schedule|collaborate|implement|organi[sz]e|sell|reconcile)s?)\s/iu;
 const LEADS_PEOPLE =
   /\b(led|leads?|managed?|supervised?|mentor(ed)?|coach(ed)?|trained|built|scaled|grew|hired|precepted)\b(?: \S+){0,4} (team|staff|crew|people|engineers|developers|designers|nurses|apprentices|students|interns|volunteers|colleagues|employees|reports|hires)\b/i;
 const NUMBER_WORD =
@@ -48,8 +48,9 @@ export function statementsIn(lines, roles) {
     const isAboutWork = role || line.section === 'experience' || line.section === 'projects';
     if (!isAboutWork || roleOf.has(line) || isTemplateText(line.text)) continue;
     for (const text of line.isBullet ? [line.text] : sentencesOf(line.text)) {
-      const isStatement = line.isBullet || opensWithAVerb(text) || /(\s\p{Ll}+\S*){4}/u.test(text);
-      if (!isStatement || wordsOf(text).length < FEWEST_WORDS) continue;
+      const isStatement =
+        line.isBullet || opensWithAVerb(text) || /(\s\p{Ll}\S*){4}|\s\p{Ll}\S* \S+\.$/u.test(text);
+      if (!isStatement || wordsOf(text).length < (opensWithAVerb(text) ? 2 : FEWEST_WORDS)) continue;
       const earlier = statements.get(fold(text));
       if (earlier) earlier.isRepeated ||= earlier.role !== role;
       else statements.set(fold(text), described(text, line, role));
@@ -59,7 +60,10 @@ export function statementsIn(lines, roles) {
 }
 
 export const isShownIn = (statements, skill) =>
-  statements.some(({ skills, text }) => skills.includes(skill) || (skill.length > 4 && text.toLowerCase().includes(skill.toLowerCase())));
+  statements.some(
+    ({ skills, text }) =>
+      skills.includes(skill) || (skill.length > 4 && text.toLowerCase().includes(skill.toLowerCase())),
+  );
 
 /** Statements with figures, those that show a change first. */
 export const resultsAmong = (statements) =>

@@ -65,11 +65,15 @@ export function skillMentionsOn(line) {
   const mentions = mentionsIn(line);
   vouchAlong(mentions, line);
   vouchAlong([...mentions].reverse(), line);
-  return mentions.filter(({ isSkill }) => isSkill).map(({ spelling, start, end }) => ({ name: spelling.name, start, end }));
+  return mentions
+    .filter(({ isSkill }) => isSkill)
+    .map(({ spelling, start, end }) => ({ name: spelling.name, start, end }));
 }
 
 /** The vocabulary's skills that a text mentions, each once, in order of first mention. */
 export function findSkills(text) {
-  const lines = withoutAccents(text.replace(/[™®]/g, '')).replace(/\S+/g, (word) => (ADDRESS.test(word) ? '@' : word)).split('\n');
+  const lines = withoutAccents(text.replace(/[™®]/g, ''))
+    .replace(/\S+/g, (word) => (ADDRESS.test(word) ? '@' : word))
+    .split('\n');
   return [...new Set(lines.flatMap(skillMentionsOn).map(({ name }) => name))];
 }

@@ -15,7 +15,8 @@ const FOLLOWS_A_TOOL = /^ (developer|engineer|programmer|programming|framework|c
 // "CAD 50,000", "R&D", "C-level", "Go-live".
 const PART_OF_SOMETHING_ELSE = /^( ?\$?\d{2,3}(,\d|k)|[&'’][a-z]|-(?!based)[a-z])/i;
 
-const isSomethingElse = ({ written, after }) => PART_OF_SOMETHING_ELSE.test(after) || /^spring \d{4}/i.test(written + after);
+const isSomethingElse = ({ written, after }) =>
+  PART_OF_SOMETHING_ELSE.test(after) || /^(spring \d{4}|excel at|react (to|quickly))/i.test(written + after);
 
 function around({ spelling, start, end }, line) {
   const written = line.slice(start, end);

@@ -78,5 +78,6 @@ WooCommerce
 Event marketing
 Trade shows
 Podcasting
-Public outreach | Community outreach | Outreach??
+Public outreach | Community outreach
+Outreach??
 `;

@@ -143,11 +143,15 @@ npm
 Visual Studio
 VS Code | Visual Studio Code
 IntelliJ | IntelliJ IDEA
-Software testing | Testing??
+Software testing
+Testing??
 Unit testing | Unit test
 Integration testing | Integration test
 Test automation | Automated testing | Automated test
 Manual testing
+Regression testing | Regression test
+End-to-end testing | E2E testing
+Contract testing
 Performance testing | Load testing
 Test-driven development | TDD
 Behaviour-driven development | BDD
