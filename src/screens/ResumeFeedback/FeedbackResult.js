@@ -8,6 +8,7 @@ import { Row } from '../../components/Row';
 import { ScoreRing } from '../../components/ScoreRing';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { dotted } from '../../utils/dotted';
 import { formatDay } from '../../utils/time';
 import { ProfileOffer } from './ProfileOffer';
 import { Suggestion } from './Suggestion';
@@ -27,7 +28,7 @@ export function FeedbackResult({ profile }) {
           <ScoreRing score={score} large />
           <View style={styles.verdict}>
             <Text variant="value">{verdict}</Text>
-            <Text variant="caption">{`${profile.resume_name} · ${formatDay(at)}`}</Text>
+            <Text variant="caption">{dotted(profile.resume_name, formatDay(at))}</Text>
           </View>
         </Row>
       </ResultCard>

@@ -9,7 +9,7 @@ import { isRemote, locationIn } from './workplace.js';
 export const ONLY_PREFERRED =
   /\b(preferred|desirable|desired|a plus|an? (asset|advantage|bonus)|advantageous|nice[- ]to[- ]have)\b/i;
 const OTHER_PEOPLE =
-  /\S+( school)? (students?|programs?|programmes?|teachers?|pupils|holders|researchers|scientists)\b|, Ph\.?D\.?(?=[,)]|$)/gi;
+  /(?<!\S)\S+( school)? (students?|programs?|programmes?|teachers?|pupils|holders|researchers|scientists)\b|, Ph\.?D\.?(?=[,)]|$)/gi;
 const SKILLS_LABEL = /^((key|required|technical|core) )?(skills( required)?|tech stack|technologies|tools)$/i;
 const SECTION_ORDER = ['required', 'duties', 'overview', 'preferred'];
 
@@ -21,7 +21,7 @@ function educationIn(lines) {
   const clauses = bySection(lines, ['required', 'overview', 'duties'])
     .flatMap(({ text }) => sentencesOf(text.replace(OTHER_PEOPLE, '')))
     .flatMap((sentence) =>
-      sentence.split(/;|(?<=required),|\((?=[^)]*preferred)|,(?= \S+( degree)? (?:is )?preferred)/i),
+      sentence.split(/;|(?<=required),|\((?=[^)]{0,80}preferred)|,(?= \S+( degree)? (?:is )?preferred)/i),
     );
   return (
     clauses

@@ -3,13 +3,14 @@ import { valuesLabelled } from './postingSections.js';
 
 const PLACE_LABEL =
   /^((job|work|office|primary|position) )?(locations?|duty station|place of work|based( in| at)?|city|campus|work ?site|standort)$/i;
+const LONGEST_VALUE_CHARS = 200;
 const PLACE_NAME = '\\p{Lu}\\p{Ll}+(?:[ -]\\p{Lu}\\p{Ll}+){0,2}';
 const BASED_IN = new RegExp(
   `\\b(?:(?:[Bb]ased|[Ll]ocated|[Oo]ffices?|[Oo]n-?site|[Hh]ybrid) in (?:central |downtown |our )?(${PLACE_NAME})|our (${PLACE_NAME}) (?:office|clinic|store|site|branch|warehouse))`,
   'u',
 );
 const WAY_OF_WORKING =
-  /\([^)]*\)|\b(fully |100% )?(remote|hybrid|on-?site|in[- ](office|person))\b( working)?/gi;
+  /\([^)]{0,80}\)|\b(fully |100% )?(remote|hybrid|on-?site|in[- ](office|person))\b( working)?/gi;
 const REMOTE =
   /\b(fully|100%|entirely) remote|\bremote[- ](first|friendly|role|position|job|opportunity|work(ing)?|ok|eligible|within|in|from)\b|\b(work(ing)?|performed|done) (remotely|from (home|anywhere))|\b(is|be|or) remote\b(?! [a-z]+(s|ing)\b)|\bhome[- ]based\b|(^|[:(|,/·\t–-] ?)remote\s*($|[:)|,./·(\t–-])/i;
 const NOT_FULLY = /\b(no|not|cannot|isn['’]t|hybrid|occasional(ly)?|partial(ly)?|partly|some|days?)\b/i;
@@ -36,6 +37,7 @@ export function locationIn(lines) {
   const text = lines.map((line) => line.text).join('\n');
   const places = placesIn(text).map(([place]) => place);
   const labelled = valuesLabelled(lines, PLACE_LABEL)
+    .map((value) => value.slice(0, LONGEST_VALUE_CHARS))
     .map(
       (value) =>
         placesIn(value)[0]?.[0] ??

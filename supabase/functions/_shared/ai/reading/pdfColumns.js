@@ -68,7 +68,8 @@ function rowsAboveColumns(rows, x) {
   const pair = rows.findIndex((row) => sidesOf([row], x).every((side) => side.some(opensSection)));
   if (pair <= 0) return 0;
   const [left, right] = sidesOf(rows.slice(0, pair), x);
-  const isOneFlow = !right.some(opensSection) && pair - left.length <= 1 && (left.some(opensSection) || right.length <= 1);
+  const isOneFlow =
+    !right.some(opensSection) && pair - left.length <= 1 && (left.some(opensSection) || right.length <= 1);
   return isOneFlow ? pair : 0;
 }
 

@@ -82,6 +82,16 @@ function datesOf(line, now) {
   return !lead || (namesAJob(lead) && isCaption({ text: lead })) ? range : null;
 }
 
+/** An employer with dates of its own heads the roles held there, and is not a role itself. */
+function underTheirEmployers(roles) {
+  let heading;
+  return roles.flatMap((role, place) => {
+    const next = roles[place + 1];
+    if (role.employer) heading = !role.title && next?.title && !next.employer ? role : undefined;
+    return role === heading ? [] : { ...role, employer: role.employer || (heading?.employer ?? '') };
+  });
+}
+
 /** The work history in the order written, each `{ title, employer, dates, captions }`. */
 export function rolesIn(allLines, now) {
   const isHeaded = allLines.some(({ section }) => section === 'experience');
@@ -109,9 +119,10 @@ export function rolesIn(allLines, now) {
         standsApart(place) &&
         partsOf(line.text).some(namesAJob),
     );
-  return roles.filter(({ title, employer, captions }) =>
+  const named = roles.filter(({ title, employer, captions }) =>
     isHeaded ? title || employer : title && !captions.some(({ text }) => STUDY.test(text)),
   );
+  return underTheirEmployers(named);
 }
 
 /** "Nurse at St Mary's", or whichever half is known. */
