@@ -27,7 +27,7 @@ export function InsightsIntro() {
       </ResultCard>
       <PointList title="What you get" points={OUTCOMES} icon={mdiCheckCircle} tone="good" />
       <Text variant="caption" center>
-        The file is read once and not kept. AI informs, and you decide.
+        The file is not kept. AI informs; you decide.
       </Text>
     </>
   );

@@ -1,3 +1,4 @@
+import { cleanText } from '../../rules/cleanText.js';
 import { JOB_LIMITS } from '../../rules/jobLimits.js';
 import { canonicalSkill, findSkills, skillField } from '../../rules/skills/index.js';
 import { levelsIn } from '../degrees.js';
@@ -86,11 +87,11 @@ function openingFor({ title, location, remote, skills }) {
 
 /** Sorts the recruiter's own points under headings. It adds no duty, requirement or perk of its own. */
 function builtIn({ title, keyPoints }) {
-  const points = [...new Set(pointsIn(keyPoints))].map((point) => ({
+  const points = [...new Set(pointsIn(cleanText(keyPoints).replaceAll('\ufffd', '')))].map((point) => ({
     text: point,
     section: sectionOf(point),
   }));
-  const { fields, notice } = postingFields({ title: plainText(title), description: '', lines: points });
+  const { fields, notice } = postingFields({ title: cleanText(title), description: '', lines: points });
   const sections = Object.fromEntries(Object.keys(HEADINGS).map((section) => [section, []]));
   const bareSkills = points.filter((point) => skillField(point.text));
   if (bareSkills.length)

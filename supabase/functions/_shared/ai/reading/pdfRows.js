@@ -7,7 +7,6 @@ const CELL_GAP_EMS = 0.7;
 const JUSTIFIED_GAP_EMS = 1.2;
 const SPACED_WORD_GAP_EMS = 1.6;
 const MARGIN_SHARE = 0.09;
-const PAGE_NUMBER = /^\W*\d{1,2}\W*$|\bpage \d+\b|(^|\s)\d{1,2} ?(\/|of) ?\d{1,2}$/i;
 
 // A symbol font's bullet can come out as any punctuation.
 const STRAY_SIGNS = /^[!"#$%&]{1,2}$/;
@@ -88,7 +87,11 @@ export const rowText = (row) => row.map(({ text }) => text).join('\t');
 
 /** Each page's rows, without page numbers and running heads. */
 export function rowsOfPages(pages) {
-  const wording = (row) => rowText(row).replace(/\d+/g, '#');
+  const pageNumber = new RegExp(
+    `^\\W*\\d{1,2}\\W*$|\\bpage \\d+( ?(/|of) ?\\d+)?\\W*(\\t|$)|(^|\\s)\\d{1,2} ?(/|of) ?${pages.length}$`,
+    'i',
+  );
+  const wording = (row) => rowText(row).replace(/\b\d{1,2}\b/g, '#');
   const laidOut = pages.map(({ pieces, height }) => {
     const rows = rowsOf(pieces);
     const edges = [...new Set([...rows.slice(0, 2), ...rows.slice(-2)])];
@@ -102,7 +105,7 @@ export function rowsOfPages(pages) {
   // A name or title that heads every page is kept once; a browser's print header is not.
   const opens = (row) => laidOut[0].rows.slice(0, 2).includes(row) && !/\d\/\d|\thttp\S*$/.test(rowText(row));
   const dropped = new Set(
-    margins.filter((row) => PAGE_NUMBER.test(rowText(row)) || (repeats(row) && !opens(row))),
+    margins.filter((row) => pageNumber.test(rowText(row)) || (repeats(row) && !opens(row))),
   );
   return laidOut.map(({ rows }) => rows.filter((row) => !dropped.has(row)));
 }

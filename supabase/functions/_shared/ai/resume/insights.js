@@ -30,7 +30,7 @@ function summaryOf({ headline, experienceYears, roles, skills, education }) {
   return [
     (headline || career) && `${headline || 'A candidate'}${career}`,
     latest &&
-      `${latest.dates?.isOngoing ? 'Currently' : 'Most recently'} ${latest.title ? '' : 'at '}${roleInWords(latest)}`,
+      `${latest.dates?.isOngoing ? 'Currently' : 'Most recently'} ${latest.employer && [headline, ''].includes(latest.title) ? `at ${latest.employer}` : roleInWords(latest)}`,
     skills.length > 0 && `Skills include ${listed(knownFirst.slice(0, 5))}`,
     education && QUALIFICATIONS[education.level],
   ]

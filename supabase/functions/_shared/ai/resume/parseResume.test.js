@@ -86,6 +86,14 @@ test('the text for ranking has no name, contact details, address or age', () => 
   expect(text).toContain('Cut turnaround time by 35%');
 });
 
+test.each([
+  'Taught pupils aged 11 to 16 in mixed classes',
+  'Advised 3 Wall Street banks on risk',
+  'Cared for babies born in the 28th week',
+])('"%s" is not taken for a personal detail', (line) =>
+  expect(withHeader('Experience', 'Teacher, Oak School, 2019 - 2021', `• ${line}`).text).toContain(line),
+);
+
 test.each(['Ruby Baker', 'José García-Núñez', 'Java Nurse', '李 明'])(
   'the name %s changes nothing',
   (name) => {

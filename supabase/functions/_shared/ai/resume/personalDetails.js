@@ -7,9 +7,11 @@ const LINK = /\b(?:https?:\/\/|www\.)\S+|\b[\w.-]{1,63}\.(?:com|org|io|me|dev)\/
 const DIGIT_RUN = /\+?\(?\d[\d ().–/-]{6,18}\d/g;
 const DATES = /\b(19|20)\d\d\b.*\b(19|20)\d\d\b|^\d\d[./]\d\d[./]\d{4}$/;
 const STREET =
-  /\b\d{1,5}[a-z]?,? (?:[\p{Lu}\d][\p{L}\d.]* ){1,3}(?:Street|St|Road|Rd|Avenue|Ave|Lane|Ln|Drive|Dr|Boulevard|Blvd|Way|Court|Ct|Close|Terrace|Crescent)\b[^|\t\n]*|\p{Lu}[\p{L}-]{1,30}(?:straße|strasse|str\.|weg|gasse) \d+[^|\t\n]*/gu;
+  /\b\d{1,5}[a-z]?,? (?:[\p{Lu}\d][\p{L}\d.]* ){1,3}(?:Street|St|Road|Rd|Avenue|Ave|Lane|Ln|Drive|Dr|Boulevard|Blvd|Way|Court|Ct|Close|Terrace|Crescent)\b(?! \p{Ll})[^|\t\n]*|\p{Lu}[\p{L}-]{1,30}(?:straße|strasse|str\.|weg|gasse) \d+[^|\t\n]*/gu;
 const PERSONAL_FACT =
-  /\b(?:date of birth|birth ?(?:date|day|place)|d\.?o\.?b\b|born(?= on| in|:| \d)|aged?(?=:? \d)|marital status|geburts\p{L}+|geboren|familienstand|(?:name|address|nationality|gender|sex|religion|pronouns)(?=\s*:|\t))[^|\n]*|\b\d\d[ -]years?[ -]old\b/giu;
+  /(?:\b(?:date of birth|birth ?(?:date|place)|d\.?o\.?b\b|marital status|geburts\p{L}+|geboren|familienstand)|(?<=^|[|\t·•,.] ?)(?:born\b|(?:(?:full )?name|address|birthday|nationality|gender|sex|religion|pronouns)(?= ?:|\t)))[^|\n]*/giu;
+// Not "pupils aged 11 to 16".
+const AGE = /\baged?:?\s\d\d\b(?! ?(?:[-–+]|to\b|and\b))|\b\d\d[ -]years?[ -]old\b/gi;
 const NAME_SHAPED = /^\p{L}[\p{L}\p{M}.'’ -]*(,[\p{L}., -]{2,20})?$/u;
 const DOCUMENT_TITLE = /^(curriculum vitae|cv|r[eé]sum[eé]|lebenslauf)$/i;
 const PROFILE_SITE = /^Git(Hub|Lab)$/;
@@ -48,6 +50,7 @@ export const withoutContactDetails = (text) =>
     .replace(DIGIT_RUN, (run) => (isPhone(run) ? '' : run))
     .replace(STREET, '')
     .replace(PERSONAL_FACT, '')
+    .replace(AGE, '')
     .replace(/^[\s|·•,]+/, '')
     .trim();
 

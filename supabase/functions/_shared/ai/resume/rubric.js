@@ -24,7 +24,7 @@ function contact({ hasEmail, hasPhone }) {
   const missing = listed([!hasEmail && 'an e-mail address', !hasPhone && 'a phone number'].filter(Boolean));
   return {
     earned: 0.65 * hasEmail + 0.35 * hasPhone,
-    strength: !missing && 'An e-mail address and phone number to reach you by',
+    strength: !missing && 'Both an e-mail address and a phone number',
     suggestions: [missing && suggestion('Be easy to reach', null, `Add ${missing} at the top.`)],
   };
 }
