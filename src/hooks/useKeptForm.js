@@ -1,7 +1,8 @@
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 
-const textOf = ({ id, ...values }) => JSON.stringify(values);
+// An id or a status is set by the app, so it is no change of the person's.
+const textOf = ({ id, status, ...values }) => JSON.stringify(values);
 
 /**
  * A Formik form whose changes are kept in `draft`, a useFormDraft that has been read. It starts from the kept

@@ -10,7 +10,6 @@ begin
   ) with ordinality as matched (parts, ordinal);
 end $$;
 
--- A job's words and a search's go through the same two steps.
 create function private.singular(p_word text) returns text
 language sql immutable set search_path = '' as $$
   select regexp_replace(p_word, '(?<=...)s$', '')
@@ -23,7 +22,7 @@ $$;
 
 -- The open jobs, as search filters them. A mark on each of `words` says where it comes from:
 --   none  any word of the job, with its position      s:  a skill
---   h:    the stem of a word in its heading           l:  a word of its location, or "remote"
+--   h:    a word of its heading, or its stem          l:  a word of its location, or "remote"
 --   p:    how a word of its heading begins            c:  its currency
 --   e:    each education level that is enough for it
 -- The heading is what a result shows: title, skills, employer and place.
@@ -53,7 +52,8 @@ begin
     with heading_words as (select word from private.search_words(heading)),
     -- "frontend" finds "Front-End Developer".
     joined_words as (select word || lead(word, 1, '') over (order by place) from private.search_words(p_job.title))
-    select 'h:' || private.stem(word) from (table heading_words union table joined_words) stemmed
+    select 'h:' || unnest(array[private.singular(word), private.stem(word)])
+    from (table heading_words union table joined_words) stemmed
     union select 'p:' || left(word, size) from heading_words, generate_series(1, char_length(word)) size
     union select 's:' || private.fold(skill) from unnest(p_job.skills) skill
     union select 'l:' || word from private.search_words(concat(p_job.location, case when p_job.remote then ' remote' end))

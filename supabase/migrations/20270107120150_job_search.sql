@@ -12,7 +12,9 @@ begin
     lateral (
       select
         string_agg(format(
-          case when term -> 'whole' = 'true' then '%L' else '(%L | %L)' end, 'h:' || private.stem(word), 'p:' || word
+          case when term -> 'whole' = 'true' then '%L' else '(%L | %L)' end,
+          -- "nursing" finds Nurse, but "accountant" must not find Account Manager.
+          'h:' || case when word like '%ing' then private.stem(word) else private.singular(word) end, 'p:' || word
         ), ' & ') as heading,
         string_agg(quote_literal(private.singular(word)), ' <-> ' order by place) as phrase
       from private.search_words(spelling)

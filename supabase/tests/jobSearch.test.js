@@ -74,7 +74,8 @@ test.each([
   ['nurse', ["Children's Nurse", 'Receptionist']],
   ['看護', ['東京の看護師']],
   ["hacker' & !(:* \\ <->", ['Kernel Hacker']],
-  ['plumber', []],
+  ['nursing', ["Children's Nurse"]],
+  ['engineer', []],
 ])('the keyword %s finds %j', async (keyword, titles) => {
   expect(await titlesFor({ keyword })).toEqual(titles);
 });

@@ -1,5 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { textSize } from '../../styles/lettering';
 import { ChipGroup } from '../ChipGroup';
 import { FormField } from '../FormField';
 import { Labelled } from '../Labelled';
@@ -10,7 +12,18 @@ const ANY = { value: '', label: 'Any' };
 const OTHER = { value: 'other', label: 'Other' };
 
 // The keyboard has letters, because people type "50k".
-const AMOUNT = { grow: true, hideLabel: true, kind: 'verbatim', maxLength: 24 };
+const AmountField = ({ name, bound }) => (
+  <View style={styles.amount}>
+    <FormField
+      hideLabel
+      name={name}
+      label={`${bound} salary`}
+      placeholder={bound}
+      kind="verbatim"
+      maxLength={24}
+    />
+  </View>
+);
 
 /** The enclosing Formik form's `salaryMin`, `salaryMax` and `currency`. */
 export function SalaryFields({ label, hint, allowsAnyCurrency, children }) {
@@ -28,9 +41,9 @@ export function SalaryFields({ label, hint, allowsAnyCurrency, children }) {
   return (
     <>
       <Labelled label={label} hint={hint}>
-        <Row>
-          <FormField name="salaryMin" label="Minimum salary" placeholder="Minimum" {...AMOUNT} />
-          <FormField name="salaryMax" label="Maximum salary" placeholder="Maximum" {...AMOUNT} />
+        <Row wrap>
+          <AmountField name="salaryMin" bound="Minimum" />
+          <AmountField name="salaryMax" bound="Maximum" />
         </Row>
         {children}
       </Labelled>
@@ -56,3 +69,7 @@ export function SalaryFields({ label, hint, allowsAnyCurrency, children }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(120), alignSelf: 'flex-start' },
+});

@@ -91,7 +91,7 @@ export function SkillsInput({ label = 'Skills', value, onChange, error, hint, ma
 }
 
 const styles = StyleSheet.create({
-  frame: { flexWrap: 'wrap', rowGap: 0, paddingVertical: space.xs },
+  frame: { flexWrap: 'wrap', rowGap: 2, paddingVertical: space.xs },
   input: {
     ...type.value,
     flexGrow: 1,
@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingBottom: 11,
     color: colors.text,
   },
-  suggestions: { rowGap: 0, paddingHorizontal: space.sm },
+  suggestions: { rowGap: 2, paddingHorizontal: space.sm },
 });

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
 import { WarmFill } from '../../components/WarmFill';
 import { weeksOfMonth } from '../../domain/calendar';
+import { textSize } from '../../styles/lettering';
 import { colors, radius, space } from '../../styles/theme';
 import { formatMonth, formatWholeDay } from './dayNames';
 
@@ -30,7 +31,12 @@ function DayCell({ day, isChosen, isBusy, onPress }) {
       style={styles.cell}
     >
       <Circle style={[styles.circle, isToday(day) && !isChosen && styles.today]}>
-        <Text variant="value" tone={isChosen ? 'deep' : ownTone} maxFontSizeMultiplier={1.6}>
+        <Text
+          variant="value"
+          tone={isChosen ? 'deep' : ownTone}
+          maxFontSizeMultiplier={2}
+          style={styles.number}
+        >
           {day.getDate()}
         </Text>
         {isBusy && <View style={[styles.dot, isChosen && styles.dotOnWarm]} />}
@@ -97,6 +103,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  // Two digits must fit a seventh of a small phone at twice this size.
+  number: { fontSize: textSize(14), letterSpacing: -0.5 },
   today: { backgroundColor: colors.raised },
   dot: {
     position: 'absolute',

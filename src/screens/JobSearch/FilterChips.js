@@ -26,5 +26,5 @@ export function FilterChips({ search, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, columnGap: 6, marginVertical: -space.xs },
+  chips: { rowGap: 2, columnGap: 6, marginVertical: -space.xs },
 });

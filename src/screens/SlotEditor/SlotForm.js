@@ -44,7 +44,7 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
       : { id: randomUUID(), ...blankSlot(when), ...applicant };
   const { form, isRestored, startOver } = useKeptForm(draft, makeValues, {
     validationSchema: slotSchema,
-    onSubmit: (values) => saving.mutate(slotSchema.cast(values), { onSuccess: finish }),
+    onSubmit: save,
   });
   const { id, type, startsAt, durationMin } = form.values;
   const minutes = durationField.isValidSync(durationMin) ? durationField.cast(durationMin) : null;
@@ -56,9 +56,8 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
   }
 
   // The server refuses a clash that the recruiter has not been shown.
-  async function save() {
-    await form.setFieldValue('despiteClash', clashes.length > 0);
-    form.submitForm();
+  function save(values) {
+    saving.mutate({ ...slotSchema.cast(values), despiteClash: clashes.length > 0 }, { onSuccess: finish });
   }
 
   const footer = (
@@ -75,7 +74,7 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
       <Button
         label={`${slot ? 'Save' : 'Schedule'} ${clashes.length ? 'anyway' : 'interview'}`}
         busy={saving.isPending}
-        onPress={save}
+        onPress={form.submitForm}
       />
     </>
   );
