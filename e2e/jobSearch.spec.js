@@ -12,11 +12,20 @@ async function searchAmong(jobs, page) {
   const posted = [];
   for (const job of jobs) posted.push(await newJob(recruiter, job));
   await page.goto('/jobs');
-  await field(page, 'Search jobs').fill(recruiter.employer_name);
+  await Promise.all([
+    page.waitForResponse((response) => response.request().postData()?.includes(recruiter.employer_name)),
+    field(page, 'Search jobs').fill(recruiter.employer_name),
+  ]);
   await expect(page.getByRole('status').filter({ hasText: /open job/ })).toHaveText(
     new RegExp(`^(${jobs.length}${jobs.length > 20 ? '|20\\+' : ''}) open`),
   );
   return posted;
+}
+
+// A read from the last second counts as fresh, and would not be asked for again.
+async function restartLater(page) {
+  await page.clock.setSystemTime(await page.evaluate(() => Date.now() + 60_000));
+  await page.reload();
 }
 
 test('check 3: a minimum salary of 50k leaves only the 90k job', async ({ newPhone }) => {
@@ -88,14 +97,14 @@ test('jobs already seen stay readable after a restart with no connection', async
   const page = await newPhone({ account });
   const [, unopened] = await searchAmong([{ title: 'Opened' }, { title: 'Unopened' }], page);
   await applyTo(account, unopened.id);
-  await page.reload();
+  await restartLater(page);
   await expect(card(page, 'Unopened')).toContainText('Applied');
   await expect(card(page, 'Opened').getByLabel(/which you have/)).toHaveText(['React', 'CSS']);
   await card(page, 'Opened').click();
   await untilSaved(page, 'booking screens');
 
   await cutOffServer(page);
-  await page.reload();
+  await restartLater(page);
   await expect(shown(page, 'You are offline')).toBeVisible();
   await expect(shown(page, 'Build the booking screens')).toBeVisible();
   await page.goto('/jobs');

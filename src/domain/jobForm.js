@@ -14,7 +14,7 @@ const pastedText = string()
 export const textUpTo = (chars) =>
   pastedText.max(chars, `Use at most ${chars.toLocaleString('en')} characters.`);
 
-export const jobTitleField = pastedText.test('length', TITLE_RULE, (title = '') => {
+const jobTitleField = pastedText.test('length', TITLE_RULE, (title = '') => {
   const { length } = [...title.replace(/\s+/g, ' ')];
   return length >= minTitleChars && length <= maxTitleChars;
 });
