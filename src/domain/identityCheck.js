@@ -36,7 +36,8 @@ const FINDINGS = {
 /** What the check found, with advice for as long as there is something to decide. */
 export function findingWords(check) {
   const [title, advice] = FINDINGS[check.finding];
-  if (check.decided_at) return { title };
+  if (check.decided_at)
+    return { title: 'Decided by you', advice: `Before that: ${title[0].toLowerCase()}${title.slice(1)}.` };
   return { title, advice: check.photos_expired && check.status === 'review' ? ANOTHER_WAY : advice };
 }
 
@@ -45,14 +46,10 @@ export const isStillChecking = (check) => ['awaiting_photos', 'checking'].includ
 /** What happens next to the photos and the decision, or nothing when there is neither. */
 export function keepingNote(check) {
   const day = formatDay(check.photos_expire_at);
-  const decision = check.can_decide
-    ? `You can change your decision until ${day}.`
-    : 'Your decision is final.';
-  return [
-    check.decided_at && decision,
-    Object.keys(check.photo_keys).length > 0 && `The photos are deleted on ${day}.`,
-    check.photos_expired && `The photos were deleted on ${day}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const hasPhotos = Object.keys(check.photo_keys).length > 0;
+  if (check.photos_expired) return `The photos were deleted on ${day}.`;
+  if (!check.decided_at) return hasPhotos && `The photos are deleted on ${day}.`;
+  return (
+    check.can_decide && `You can change this until ${day}${hasPhotos ? ', when the photos are deleted' : ''}.`
+  );
 }

@@ -7,7 +7,6 @@ import { sql } from '../../dev/testing/database.js';
 import { facePictures } from '../../dev/testing/faces.js';
 import { startGuest } from '../../dev/testing/guests.js';
 import { workUntil } from '../../dev/testing/worker.js';
-import { uploadFaceWeights } from '../../scripts/faceWeights.js';
 
 const DAY_MS = 86_400_000;
 
@@ -20,7 +19,6 @@ beforeAll(async () => {
   pictures = await facePictures();
   pictures.selfieAgain = await sharp(pictures.selfie).resize(700).jpeg({ quality: 50 }).toBuffer();
   pictures.damaged = pictures.card.subarray(0, 40);
-  await uploadFaceWeights(serviceClient());
 });
 
 const read = ({ attemptId }, { client } = recruiter) =>

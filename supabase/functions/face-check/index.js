@@ -10,14 +10,16 @@ import { compareFaces } from './faces.js';
 import { isSamePicture } from './pixels.js';
 
 const MIN_SIDE_PX = 64;
-// A small file can unpack into more pixels than a function has memory for.
-const MAX_SIDE_PX = PHOTO_SIDE_PX * 1.5;
+const BUSY_WAIT_SEC = 2;
+
+let isBusy = false;
 
 /** A stored photo's pixels, or null if it is damaged or of a size that the app never sends. */
 async function readPhoto(key) {
   const bytes = new Uint8Array(await (await download(PHOTO_BUCKET, key)).arrayBuffer());
   const { width, height } = imageDimensionsFromData(bytes) ?? {};
-  if (![width, height].every((side) => side >= MIN_SIDE_PX && side <= MAX_SIDE_PX)) return null;
+  // A small file can unpack into more pixels than a function has memory for.
+  if (![width, height].every((side) => side >= MIN_SIDE_PX && side <= PHOTO_SIDE_PX)) return null;
   const image = await decodeJpeg(bytes.buffer, { preserveOrientation: true }).catch(() => null);
   // ImageData's fields are getters, which are slow in a loop over pixels.
   return image && { data: image.data, width: image.width, height: image.height };
@@ -39,6 +41,13 @@ async function compare({ input }) {
   return { finding };
 }
 
+/** One instance has the memory for one check, so a second goes back to the queue. */
+async function compareInTurn(call) {
+  if (isBusy) return { waitSec: BUSY_WAIT_SEC };
+  isBusy = true;
+  return compare(call).finally(() => (isBusy = false));
+}
+
 serveActions({
-  compare: { caller: 'worker', input: object({ attemptId: string().uuid().required() }), run: compare },
+  compare: { caller: 'worker', input: object({ attemptId: string().uuid().required() }), run: compareInTurn },
 });

@@ -16,9 +16,11 @@ const LINK_LIFE_SEC = 600;
 async function measuredSeconds(bytes) {
   // Loaded here, so that saves never wait for it.
   const { Input, BufferSource, ALL_FORMATS } = await import('npm:mediabunny@1.66.10');
-  return new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS })
-    .computeDuration()
-    .catch(() => 0);
+  const recording = new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS });
+  return Promise.all([recording.getFirstTimestamp(), recording.computeDuration()]).then(
+    ([start, end]) => end - start,
+    () => 0,
+  );
 }
 
 async function checkRecording(bytes, contentType, { audioHash }) {

@@ -1,4 +1,5 @@
 import { mdiAccountCheck, mdiCardAccountDetails, mdiDeleteClock, mdiShieldLock } from '@mdi/js';
+import { useEffect, useRef, useState } from 'react';
 import { Block } from '../../../components/Block';
 import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
@@ -9,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 
 const termsOf = (employerName) => [
-  [mdiCardAccountDetails, 'Two photos, before the clock starts', 'A government photo ID and a selfie'],
+  [mdiCardAccountDetails, 'A photo ID and a selfie', 'Government ID, before the clock starts'],
   [mdiShieldLock, 'Software compares the faces', 'On our own server. No face template is kept'],
   [
     mdiAccountCheck,
@@ -20,14 +21,28 @@ const termsOf = (employerName) => [
 ];
 
 export function ConsentPage({ header, employerName, hasAgreed, onAgreeChange, onContinue, onDecline }) {
+  const scrollRef = useRef(null);
+  const [refusedTries, setRefusedTries] = useState(0);
+  const continueIfAgreed = () => (hasAgreed ? onContinue() : setRefusedTries(refusedTries + 1));
+
+  // On a small phone the box is out of sight.
+  useEffect(() => {
+    if (refusedTries) scrollRef.current.scrollToEnd();
+  }, [refusedTries]);
+
   const footer = (
     <>
-      <Button label="Open camera" disabled={!hasAgreed} onPress={onContinue} />
+      {refusedTries > 0 && !hasAgreed && (
+        <Text role="alert" variant="caption" tone="bad" center>
+          Tick the box first, if you agree.
+        </Text>
+      )}
+      <Button label="Open camera" onPress={continueIfAgreed} />
       <LinkButton label="Go on without the check" onPress={onDecline} />
     </>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <Text variant="title" center>
         Show that it is you
       </Text>

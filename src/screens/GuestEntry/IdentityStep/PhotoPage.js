@@ -1,8 +1,8 @@
 import { mdiCamera, mdiCameraOff } from '@mdi/js';
 import { useState } from 'react';
 import { AccessDenied } from '../../../components/AccessDenied';
-import { Block } from '../../../components/Block';
 import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Column';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { LinkButton } from '../../../components/LinkButton';
 import { Row } from '../../../components/Row';
@@ -67,9 +67,9 @@ export function PhotoPage({ kind, header, onTaken, onSkip }) {
         header={header}
         footer={<Button kind="quiet" label={SKIP_LABEL} onPress={() => onSkip('no_camera')} />}
       >
-        <Block>
+        <Column grow center>
           <AccessDenied icon={mdiCameraOff} {...problem} settings={settings} onRetry={camera.retry} />
-        </Block>
+        </Column>
       </Screen>
     );
   }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StepBar } from '../../../components/StepBar';
 import { TopBar } from '../../../components/TopBar';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { space } from '../../../styles/theme';
 import { ConsentPage } from './ConsentPage';
 import { PhotoPage } from './PhotoPage';
@@ -15,6 +16,8 @@ export function IdentityStep({ employerName, onBack, onDone }) {
   const [idPhoto, setIdPhoto] = useState(null);
   const page = PAGES[place];
   const skipCheck = (identity) => onDone({ identity, photos: [] });
+  const goBack = () => (place > 0 ? setPlace(place - 1) : onBack());
+  useHardwareBack(goBack);
 
   function keepPhoto(photo) {
     if (photo.kind === 'selfie') return onDone({ identity: 'consented', photos: [idPhoto, photo] });
@@ -24,7 +27,7 @@ export function IdentityStep({ employerName, onBack, onDone }) {
 
   const header = (
     <View style={styles.header}>
-      <TopBar title="Face check" onBack={place > 0 ? () => setPlace(place - 1) : onBack} />
+      <TopBar title="Face check" onBack={goBack} />
       <StepBar step={place + 1} of={PAGES.length} />
     </View>
   );
