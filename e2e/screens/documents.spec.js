@@ -24,6 +24,12 @@ async function pictureWorking(page, name, start) {
   release();
 }
 
+async function pictureLargeText(page, name) {
+  const style = await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await picture(page, `${name}-large-text`);
+  await style.evaluate((element) => element.remove());
+}
+
 test('Resume Feedback', async ({ newPhone }) => {
   const account = await newCandidate();
   const page = await newPhone({ account });
@@ -39,6 +45,7 @@ test('Resume Feedback', async ({ newPhone }) => {
   await pictureWorking(page, 'resume-feedback', () => button(page, 'Get feedback').click());
   await expect(shown(page, 'Your score')).toBeVisible();
   await picture(page, 'resume-feedback');
+  await pictureLargeText(page, 'resume-feedback');
   await button(page, 'Upload a new version').scrollIntoViewIfNeeded();
   await picture(page, 'resume-feedback-end');
   await button(page, 'Review profile changes').click();
@@ -57,6 +64,7 @@ test('Resume Insights', async ({ newPhone }) => {
   await pictureWorking(page, 'resume-insights', () => chooseFile(page, upload, FILE_NAME, resume));
   await expect(shown(page, FILE_NAME)).toBeVisible();
   await picture(page, 'resume-insights');
+  await pictureLargeText(page, 'resume-insights');
   await button(page, 'Copy the questions').scrollIntoViewIfNeeded();
   await picture(page, 'resume-insights-questions');
 });

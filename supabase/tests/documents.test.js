@@ -24,6 +24,9 @@ beforeAll(async () => {
 const ask = ({ client }, action, bytes) =>
   invoke(client, 'documents', { action }, bytes && new Blob([bytes]));
 
+const row = (...cells) =>
+  `<w:tr>${cells.map((text) => `<w:tc>${wordParagraph(text)}</w:tc>`).join('')}</w:tr>`;
+
 const readingOf = (key) =>
   workUntil(
     async () =>
@@ -44,8 +47,7 @@ test('a PDF and a DOCX with the same words give the same result', async () => {
 
 test('a Word file gives its header, text boxes, line breaks and tables once each, and nothing hidden', async () => {
   const box = `<w:txbxContent>${wordParagraph('In a text box')}</w:txbxContent>`;
-  const row = (...cells) =>
-    `<w:tr>${cells.map((text) => `<w:tc>${wordParagraph(text)}</w:tc>`).join('')}</w:tr>`;
+
   const body = [
     `<w:p><w:r><mc:AlternateContent><mc:Choice>${box}</mc:Choice><mc:Fallback>${box}</mc:Fallback></mc:AlternateContent></w:r></w:p>`,
     '<w:p><w:r><w:t>Sp</w:t></w:r><w:r><w:t>lit &amp; joined</w:t><w:br/><w:t>Next line</w:t></w:r>',
@@ -61,6 +63,14 @@ test('a Word file gives its header, text boxes, line breaks and tables once each
     title: 'Night Porter',
     salaryMin: 20,
     description: 'In a text box\nSplit & joined\nNext line\nSalary: $20 an hour',
+  });
+});
+
+test('sections side by side in a Word table each keep their own lines', async () => {
+  const table = `<w:tbl>${row('Skills', 'Experience')}${row('Thatching, Roofing', 'Roofer, Oak Homes, 2015 - 2019')}</w:tbl>`;
+  expect(await ask(recruiter, 'resumeInsights', docxOfXml(table))).toMatchObject({
+    skills: ['Thatching', 'Roofing'],
+    experienceYears: 4,
   });
 });
 

@@ -1,8 +1,6 @@
 import { mdiCheckCircle, mdiFileSearchOutline } from '@mdi/js';
-import { Column } from '../../components/Column';
-import { Disc } from '../../components/Disc';
+import { IntroCard } from '../../components/IntroCard';
 import { PointList } from '../../components/PointList';
-import { ResultCard } from '../../components/ResultCard';
 import { Text } from '../../components/Text';
 
 const OUTCOMES = [
@@ -14,17 +12,12 @@ const OUTCOMES = [
 export function InsightsIntro() {
   return (
     <>
-      <ResultCard tag="On every plan">
-        <Column center gap="sm">
-          <Disc icon={mdiFileSearchOutline} size={72} />
-          <Text variant="heading" center>
-            Walk into the interview prepared
-          </Text>
-          <Text variant="caption" center>
-            Any resume, as a PDF or DOCX up to 5 MB
-          </Text>
-        </Column>
-      </ResultCard>
+      <IntroCard
+        tag="On every plan"
+        icon={mdiFileSearchOutline}
+        title="Walk into the interview prepared"
+        caption="Any resume, as a PDF or DOCX up to 5 MB"
+      />
       <PointList title="What you get" points={OUTCOMES} icon={mdiCheckCircle} tone="good" />
       <Text variant="caption" center>
         The file is not kept. AI informs; you decide.

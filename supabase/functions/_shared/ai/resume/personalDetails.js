@@ -43,7 +43,7 @@ function nameLinesIn(lines) {
   return { name: nameLines.map(firstCell).join(' ').split(',')[0], nameLines };
 }
 
-export const withoutContactDetails = (text) =>
+const withoutContactDetails = (text) =>
   text
     .replace(EMAIL, '')
     .replace(LINK, '')
