@@ -65,6 +65,9 @@ const partsThatDiffer = (one, other) =>
     (field) => !PRESET_FIELDS.includes(field) && `${one[field]}`.trim() !== `${other[field]}`.trim(),
   );
 
+const fieldsOf = (values, parts) =>
+  Object.fromEntries(parts.flatMap((part) => PARTS[part]).map((field) => [field, values[field]]));
+
 export const wrongParts = (errors) => partsWhere((field) => errors[field]);
 
 /**
@@ -81,17 +84,20 @@ export function planFill(values, fields, lastFill = BLANK_JOB) {
   );
   const allSkills = uniqueSkills([...values.skills, ...fill.skills]).slice(0, maxSkills);
 
-  function fillExcept(keptParts) {
-    const taken = Object.keys(PARTS).flatMap((part) => (keptParts.includes(part) ? [] : PARTS[part]));
-    const skills = typed.includes('skills') ? allSkills : fill.skills;
-    return { ...values, ...Object.fromEntries(taken.map((field) => [field, fill[field]])), skills };
-  }
+  const fillExcept = (keptParts) => ({
+    ...values,
+    ...fieldsOf(fill, Object.keys(PARTS)),
+    ...fieldsOf(values, keptParts),
+    skills: typed.includes('skills') ? allSkills : fill.skills,
+  });
 
   const typedOver = partsThatDiffer(values, fill).filter(
     (part) => part !== 'skills' && typed.includes(part) && filled.includes(part),
   );
+  // What was typed stays the recruiter's own, even where the fill says the same.
+  const untouched = typed.filter((part) => !typedOver.includes(part));
   return {
-    fill,
+    fill: { ...fill, ...fieldsOf(BLANK_JOB, untouched) },
     typedOver,
     replacing: { values: fillExcept(typed.filter((part) => !filled.includes(part))), count: filled.length },
     keeping: { values: fillExcept(typed), count: filled.length - typedOver.length },

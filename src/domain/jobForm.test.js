@@ -61,6 +61,13 @@ test("a second document clears what the first one filled, but not the recruiter'
   });
 });
 
+test('a typed title that one fill agreed with is still asked about by the next', () => {
+  const first = planFill({ ...BLANK_JOB, title: READ.title }, READ);
+  expect(planFill(first.replacing.values, { ...READ, title: 'Chef' }, first.fill).typedOver).toEqual([
+    'title',
+  ]);
+});
+
 test.each([
   [{ title: ' ab ' }, 'The title needs 3–120 characters.'],
   [{ status: 'open' }, 'Add at least 1 skill to publish.'],
