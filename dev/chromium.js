@@ -5,7 +5,7 @@ import { run } from '../scripts/support/commands.js';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser named by CHROMIUM_PATH, or else the first on PATH. */
-export const findChromium = () =>
+const findChromium = () =>
   process.env.CHROMIUM_PATH ??
   process.env.PATH.split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)))

@@ -6,4 +6,5 @@ export const fontFamilies = {
 };
 
 /** In rem, so that text follows the browser's text size. */
-export const textSize = (points) => `${points / 16}rem`;
+export const textSize = (points, maxScale) =>
+  maxScale ? `min(${points / 16}rem, ${points * maxScale}px)` : `${points / 16}rem`;

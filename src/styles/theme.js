@@ -30,10 +30,13 @@ export const radius = { key: 14, area: 20, block: 28, pill: 999 };
 export const size = { target: 44, control: 56, column: 640 };
 export const motion = { durationMs: 280, risePx: 12 };
 
-const face = (family, points, leading, rest) => ({
+/** Wide capitals that would outgrow a narrow screen or their ring. All other text scales in full. */
+export const maxTextScale = { hero: 1, title: 1.35, header: 1.2, score: 1.15 };
+
+const face = (family, points, leading, rest, maxScale) => ({
   fontFamily: fontFamilies[family],
-  fontSize: textSize(points),
-  lineHeight: textSize(leading),
+  fontSize: textSize(points, maxScale),
+  lineHeight: textSize(leading, maxScale),
   ...rest,
 });
 const capitals = (letterSpacing) => ({ textTransform: 'uppercase', letterSpacing });
@@ -41,10 +44,11 @@ const capitals = (letterSpacing) => ({ textTransform: 'uppercase', letterSpacing
 export const type = {
   // A logo, so it keeps its size when text grows.
   wordmark: { fontFamily: fontFamilies.display, fontSize: 46, lineHeight: 60, ...capitals(0) },
-  hero: face('display', 44, 56, capitals(0)),
-  title: face('display', 24, 30, capitals(0)),
+  hero: face('display', 44, 56, capitals(0), maxTextScale.hero),
+  title: face('display', 24, 30, capitals(0), maxTextScale.title),
   figure: face('display', 22, 28),
-  header: face('display', 19, 26, capitals(1)),
+  header: face('display', 19, 26, capitals(1), maxTextScale.header),
+  score: face('display', 15, 20, null, maxTextScale.score),
   section: face('display', 16, 22, capitals(0.8)),
   button: face('display', 15, 20, capitals(0.8)),
   question: face('heavy', 22, 29),

@@ -7,7 +7,7 @@ export function ScoreRing({ score, label = 'Score', large }) {
   return (
     <View accessible role="img" aria-label={`${label} ${score} out of 100`}>
       <Ring share={score / 100} size={large ? 112 : 52}>
-        <Text variant={large ? 'hero' : 'button'}>{score}</Text>
+        <Text variant={large ? 'hero' : 'score'}>{score}</Text>
       </Ring>
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
-import { colors } from '../../styles/theme';
+import { colors, maxTextScale } from '../../styles/theme';
 
 const HEADING_LEVELS = { header: 1, title: 2, section: 2 };
 const MUTED_VARIANTS = new Set(['caption', 'small', 'label']);
@@ -12,6 +12,7 @@ export function Text({ variant = 'body', tone, center, grow, style, ...rest }) {
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={maxTextScale[variant]}
       role={level && 'heading'}
       aria-level={level}
       style={[styles.text, { color }, center && styles.center, grow && styles.grow, style]}
