@@ -30,6 +30,7 @@ test('applications are counted, filtered, and readable offline after a restart',
   await untilSaved(page, 'introVideoKey');
 
   await cutOffServer(page);
+  await page.clock.setSystemTime(Date.now() + 60_000);
   await page.goto('/home');
   await expect(button(page, '1 Interviewing')).toBeVisible();
   await tab(page, 'Applications').click();

@@ -81,6 +81,7 @@ test('neither a restart nor a second phone grants more thinking time or takes', 
   await expect(shown(page, '3:00 · 1 retake left')).toBeVisible();
 
   await button(page, 'Retake').click();
+  await button(page, 'Start retake').click();
   await expect(page.getByRole('timer')).toBeVisible();
   await page.clock.fastForward(3000);
   await button(page, 'Stop').click();

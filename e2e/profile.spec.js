@@ -19,9 +19,11 @@ test('a candidate fills in the profile across a reload, and adds a resume', asyn
   await page.getByRole('radio', { name: 'Diploma' }).click();
   await field(page, 'Add a skill').fill('triage, reactjs');
   await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/profile');
 
   await page.reload();
+  await button(page, 'Edit profile').click();
+  await expect(shown(page, 'Your unsaved changes are back')).toBeVisible();
   await button(page, 'Save profile').click();
   await expect(shown(page, 'Enter a number from 0 to 60')).toBeVisible();
   await field(page, 'Years of experience').fill('2,5');

@@ -130,6 +130,9 @@ test('the interview recorder', async ({ newPhone }) => {
   await button(page, 'Start interview').click();
   await recordTake(page);
   await pictureWith(page, 'Use this answer', 'interview-review');
+  await button(page, 'Retake').click();
+  await pictureWith(page, 'Replace this take?', 'interview-retake');
+  await button(page, 'Not now').click();
   await button(page, 'Use this answer').click();
   await pictureWith(page, 's to think', 'interview-thinking');
   await button(page, 'Record now').click();

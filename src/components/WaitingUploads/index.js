@@ -20,8 +20,7 @@ function adviceFor(entries) {
   if (entries.some(({ isStored, value }) => !isStored || value.recording?.isKept === false)) {
     return 'This device has no room for a copy. Keep Foothold open until everything has arrived.';
   }
-  const isHeldUp = entries.some(({ error, isRefused }) => error && !isRefused);
-  return isHeldUp && 'Safe on this device. Sending carries on by itself when the connection is back.';
+  return 'Safe on this device until it arrives. With no connection, it waits and carries on by itself.';
 }
 
 /** Entries of useUploads' queue, with the way out of a refusal. It draws nothing when there are none. */
@@ -29,7 +28,7 @@ export function WaitingUploads({ uploads, only = () => true }) {
   const [doomed, setDoomed] = useState(null);
   const entries = uploads.entries.filter(({ value }) => only(value));
   if (!entries.length) return null;
-  const advice = adviceFor(entries);
+  const isSending = entries.some(({ isRefused }) => !isRefused);
 
   function discard() {
     uploads.discard(doomed);
@@ -53,7 +52,7 @@ export function WaitingUploads({ uploads, only = () => true }) {
             )}
           </Column>
         ))}
-        {advice && <Text variant="caption">{advice}</Text>}
+        {isSending && <Text variant="caption">{adviceFor(entries)}</Text>}
       </ListBlock>
       {doomed && (
         <ConfirmSheet

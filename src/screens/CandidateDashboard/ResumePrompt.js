@@ -19,7 +19,7 @@ function promptFor({ resume_key: key, resume_feedback: feedback }, go) {
   if (!feedback) {
     return {
       leading: <Disc icon={mdiCreation} />,
-      title: 'How does your resume read?',
+      title: 'How does it read?',
       subtitle: 'Get feedback',
       onPress: () => go.to('ResumeFeedback', { start: '1' }),
     };

@@ -1,14 +1,14 @@
 import { mdiAccountCheck, mdiCloudCheck, mdiReplay, mdiTimerSand } from '@mdi/js';
 import { useState } from 'react';
 import { Badge } from '../../components/Badge';
+import { Block } from '../../components/Block';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
+import { Figures } from '../../components/Figures';
 import { Icon } from '../../components/Icon';
 import { ListBlock } from '../../components/ListBlock';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Block } from '../../components/Block';
-import { Figures } from '../../components/Figures';
 import { Text } from '../../components/Text';
 import { VIDEO_ANALYSIS_NOTICE } from '../../data/videoAnalysisNotice';
 import { MAX_ANSWER_SEC, RETAKES, THINK_SEC } from '../../domain/interviewTakes';
@@ -22,6 +22,7 @@ const RULES = [
     title: 'One question at a time',
     subtitle: 'Recording starts by itself when the thinking time ends. Closing the app does not pause it.',
   },
+  { icon: mdiAccountCheck, title: 'A person decides', subtitle: VIDEO_ANALYSIS_NOTICE },
   {
     icon: mdiReplay,
     title: 'Interrupted? Go again',
@@ -33,7 +34,6 @@ const RULES = [
     subtitle:
       'Answers wait on this device and upload when they can. Any that come late are accepted, and marked.',
   },
-  { icon: mdiAccountCheck, title: 'A person decides', subtitle: VIDEO_ANALYSIS_NOTICE },
 ];
 
 /** The limits, and then the camera check. */
@@ -47,11 +47,13 @@ export function Briefing({ header, interview, question, onBegin }) {
         <Text variant="question" center>
           {jobTitle}
         </Text>
-        <Text variant="caption" center>{`${employerName} · by ${formatMoment(dueAt)}`}</Text>
+        <Text variant="caption" center>
+          {employerName}
+        </Text>
         {question.index > 0 ? (
           <Badge tone="good" label={`${question.index} of ${questions.length} answered`} />
         ) : (
-          <Badge {...dueBadge(dueAt)} />
+          <Badge tone={dueBadge(dueAt).tone} label={`Due ${formatMoment(dueAt)}`} />
         )}
       </Column>
       <Block>
@@ -59,8 +61,8 @@ export function Briefing({ header, interview, question, onBegin }) {
           items={[
             { value: questions.length, label: questions.length === 1 ? 'question' : 'questions' },
             { value: THINK_SEC, label: 's to think' },
-            { value: MAX_ANSWER_SEC / 60, label: 'min to answer' },
-            { value: RETAKES, label: 'retake each' },
+            { value: MAX_ANSWER_SEC / 60, label: 'min each' },
+            { value: RETAKES, label: 'retake' },
           ]}
         />
       </Block>

@@ -8,11 +8,13 @@ import { colors, radius } from '../../styles/theme';
 // With no thinking time left, there is still a moment to look at the camera.
 const COUNT_IN_SEC = 3;
 const TICK_MS = 200;
+const RING_MARGIN = 72;
 
 /** Counts down what is left of the question's thinking time, which starts when this first appears. */
 export function Countdown({ question, onZero }) {
   const [fromSec] = useState(() => Math.max(thinkingSecLeft(question, Date.now()), COUNT_IN_SEC));
   const [leftSec, setLeftSec] = useState(Math.ceil(fromSec));
+  const [wordsHeight, setWordsHeight] = useState(RING_MARGIN);
   const show = useEffectEvent(question.show);
   const reachZero = useEffectEvent(onZero);
 
@@ -29,11 +31,13 @@ export function Countdown({ question, onZero }) {
   const isThinking = fromSec > COUNT_IN_SEC;
   return (
     <View accessible role="timer" style={styles.dial}>
-      <Ring size={148} share={leftSec / (isThinking ? THINK_SEC : COUNT_IN_SEC)}>
-        <Text variant="hero">{leftSec}</Text>
-        <Text variant="caption" tone="text">
-          {isThinking ? 's to think' : 'Get ready'}
-        </Text>
+      <Ring size={wordsHeight + RING_MARGIN} share={leftSec / (isThinking ? THINK_SEC : COUNT_IN_SEC)}>
+        <View style={styles.words} onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height)}>
+          <Text variant="hero">{leftSec}</Text>
+          <Text variant="caption" tone="text">
+            {isThinking ? 's to think' : 'Get ready'}
+          </Text>
+        </View>
       </Ring>
     </View>
   );
@@ -41,4 +45,5 @@ export function Countdown({ question, onZero }) {
 
 const styles = StyleSheet.create({
   dial: { borderRadius: radius.pill, backgroundColor: colors.scrim },
+  words: { alignItems: 'center' },
 });

@@ -30,7 +30,7 @@ export function Summary({ header, interview, doneButton }) {
           ? 'It counts as submitted once every answer has arrived. You can leave this screen, but keep Foothold open.'
           : `That was the last question. Submit to tell ${employerName} that you have finished.`}
       </Text>
-      {isSubmitting ? (
+      {isSubmitting || questions.some(({ upload }) => upload?.isRefused) ? (
         <WaitingUploads uploads={uploads} only={({ requestId }) => requestId === id} />
       ) : (
         <ListBlock>

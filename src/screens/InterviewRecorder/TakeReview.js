@@ -1,5 +1,7 @@
 import { mdiAlertCircle, mdiVideoOff } from '@mdi/js';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { Outcome } from '../../components/Outcome';
 import { Screen } from '../../components/Screen';
@@ -11,6 +13,17 @@ import { formatSeconds } from '../../utils/time';
 import { countOf } from '../../utils/words';
 import { Prompt } from './Prompt';
 
+// These buttons appear where Stop was, so a second tap must not be enough.
+function AskingButton({ label, ...sheet }) {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button label={label} kind="quiet" onPress={() => setAsking(true)} />
+      {isAsking && <ConfirmSheet kind="main" onClose={() => setAsking(false)} {...sheet} />}
+    </>
+  );
+}
+
 function NoTake({ header, question, onRetake }) {
   const left = takesLeft(question);
   const cause =
@@ -18,7 +31,13 @@ function NoTake({ header, question, onRetake }) {
   const footer = left ? (
     <Button label="Record again" onPress={onRetake} />
   ) : (
-    <Button label="Skip this question" onPress={question.skip} />
+    <AskingButton
+      label="Skip this question"
+      title="Go on without an answer?"
+      message="If you recorded one on another device, send it from there instead."
+      confirmLabel="Skip it"
+      onConfirm={question.skip}
+    />
   );
   return (
     <Screen header={header} footer={footer}>
@@ -37,12 +56,20 @@ export function TakeReview({ header, question, onRetake }) {
   const source = useKeptVideo(held);
   if (!held || source.error) return <NoTake header={header} question={question} onRetake={onRetake} />;
   const left = takesLeft(question);
-  const choice = left ? `${countOf(left, 'retake')} left, to replace this take` : 'No retakes left';
+  const choice = left ? `${countOf(left, 'retake')} left` : 'No retakes left';
   const footer = (
     <>
       <Text variant="caption" center>{`${formatSeconds(held.durationSec)} · ${choice}`}</Text>
       <Button label="Use this answer" onPress={question.send} />
-      {left > 0 && <Button label="Retake" kind="quiet" onPress={onRetake} />}
+      {left > 0 && (
+        <AskingButton
+          label="Retake"
+          title="Replace this take?"
+          message="Recording starts right away, and the new take becomes your answer."
+          confirmLabel="Start retake"
+          onConfirm={onRetake}
+        />
+      )}
     </>
   );
   return (

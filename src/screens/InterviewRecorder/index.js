@@ -23,7 +23,7 @@ function submittedOutcome(interview) {
   return {
     icon: mdiCheckBold,
     title: 'Interview submitted',
-    message: `Everything has arrived, and a person at ${interview.employerName} will watch it.${lateness}`,
+    message: `Your answers have reached ${interview.employerName}.${lateness}`,
   };
 }
 

@@ -1,36 +1,31 @@
-import { FormikProvider, useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { FormikProvider } from 'formik';
 import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/ChipGroup';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormChips } from '../../components/FormChips';
 import { FormField } from '../../components/FormField';
 import { FormSkills } from '../../components/FormSkills';
-import { Labelled } from '../../components/Labelled';
+import { RestoredNotice } from '../../components/RestoredNotice';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../context/ToastContext';
 import { EDUCATION_OPTIONS } from '../../data/education';
 import { MAX_PROFILE_SKILLS, profileSchema, profileValues } from '../../domain/profileForm';
 import { useGo } from '../../hooks/useGo';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { useSaveProfile } from '../../hooks/useProfile';
 
-export function ProfileForm({ header, profile, draft: { stored, keep, discard } }) {
+export function ProfileForm({ header, profile, draft }) {
   const go = useGo();
   const toast = useToast();
   const saving = useSaveProfile();
-  const [saved] = useState(() => profileValues(profile));
-  const form = useFormik({ initialValues: stored ?? saved, validationSchema: profileSchema, onSubmit: save });
-  const { values, setFieldValue } = form;
-  const isChanged = JSON.stringify(values) !== JSON.stringify(saved);
-  const guard = useLeaveGuard(isChanged);
-  useEffect(() => void (isChanged ? keep(values) : discard()), [isChanged, values, keep, discard]);
+  const { form, isRestored, startOver } = useKeptForm(draft, () => profileValues(profile), {
+    validationSchema: profileSchema,
+    onSubmit: save,
+  });
 
   function save(typed) {
     saving.mutate(profileSchema.cast(typed), {
       onSuccess() {
-        discard();
-        guard.release();
+        draft.discard();
         toast('Profile saved');
         go.to('ProfileResume');
       },
@@ -46,28 +41,12 @@ export function ProfileForm({ header, profile, draft: { stored, keep, discard } 
   return (
     <FormikProvider value={form}>
       <Screen header={header} footer={footer}>
+        {isRestored && <RestoredNotice onDiscard={startOver} />}
         <FormField name="headline" label="Headline" placeholder="What you do, in a line" />
         <FormField name="location" label="Location" placeholder="City or region" autoCapitalize="words" />
         <FormField name="experience_years" label="Years of experience" placeholder="0" inputMode="decimal" />
-        <Labelled label="Highest education">
-          <ChipGroup
-            label="Highest education"
-            options={EDUCATION_OPTIONS}
-            value={values.education_level}
-            onChange={(level) => setFieldValue('education_level', level)}
-          />
-        </Labelled>
+        <FormChips name="education_level" label="Highest education" options={EDUCATION_OPTIONS} />
         <FormSkills hint="Your skills are marked on the jobs that ask for them." max={MAX_PROFILE_SKILLS} />
-        {guard.question && (
-          <ConfirmSheet
-            title="Discard your changes?"
-            message="Your profile stays as it was."
-            confirmLabel="Discard"
-            cancelLabel="Keep editing"
-            onConfirm={() => discard().then(guard.question.onConfirm)}
-            onClose={guard.question.onClose}
-          />
-        )}
       </Screen>
     </FormikProvider>
   );

@@ -9,9 +9,9 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { EDUCATION_LABELS } from '../../data/education';
 import { useGo } from '../../hooks/useGo';
-import { countOf } from '../../utils/words';
+import { formatExperience } from '../../utils/experience';
 
-const NOT_GIVEN = 'None added';
+const NOT_GIVEN = 'Not given';
 
 export function AboutYou({
   profile: { experience_years: years, education_level: education, location, skills },
@@ -29,7 +29,7 @@ export function AboutYou({
   return (
     <Section title="About you" aside={edit}>
       <ListBlock>
-        <Fact label="Experience" value={years ? countOf(years, 'year') : NOT_GIVEN} />
+        <Fact label="Experience" value={formatExperience(years) ?? NOT_GIVEN} />
         <Fact label="Education" value={education === 'none' ? NOT_GIVEN : EDUCATION_LABELS[education]} />
         <Fact label="Location" value={location || NOT_GIVEN} />
         {skills.length ? (

@@ -20,7 +20,7 @@ export function ProfileResume() {
   const settings = { icon: mdiCog, label: 'Settings', onPress: () => go.to('Settings') };
   return (
     <Screen header={<TopBar title="Profile" action={settings} />}>
-      <Column center gap="xs">
+      <Column center gap="sm">
         <Disc text={initialsOf(name)} size={72} />
         <Text variant="question" center>
           {name}
