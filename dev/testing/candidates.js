@@ -27,7 +27,7 @@ async function upload(candidate, bucket, extension, bytes, contentType) {
 }
 
 /** The default is four seconds of a drawn figure with a synthetic voice. */
-export const uploadVideo = (
+const uploadVideo = (
   candidate,
   { bytes = readFileSync('dev/media/sample-recording.mp4'), type = 'video/mp4' } = {},
 ) => upload(candidate, 'videos', type.split('/')[1], bytes, type);
