@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { must } from './calls.js';
+import { sql } from './database.js';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -68,3 +69,28 @@ export async function newInvite(recruiter, assessment, fields = {}) {
   );
   return invites[0];
 }
+
+/** Calls an SQL function as `account`. The names in `args` get their `p_` here. */
+export const callAs = (account, name, args = {}) =>
+  must(
+    account.client.rpc(
+      name,
+      Object.fromEntries(Object.entries(args).map(([key, value]) => [`p_${key}`, value])),
+    ),
+  );
+
+/** More scored attempts than a link lets start in a minute. They have totals but no answers. */
+export const addSubmittedAttempts = (assessment, count) =>
+  sql(
+    `with invites as (
+       insert into assessment_invites (assessment_id, from_shared_link, guest_name, guest_email, status, started_at)
+       select $1, true, 'Guest ' || place, 'guest' || place || '@example.test', 'submitted', now()
+       from generate_series(1, $4) place returning id
+     )
+     insert into assessment_attempts
+       (invite_id, assessment_id, question_set_id, key_hash, started_at, deadline, submitted_at, score, max_score)
+     select id, $1, $2, sha256(id::text::bytea), now() - interval '20 minutes', now() + interval '10 minutes', now(),
+       row_number() over () % ($3::integer + 1), $3::integer
+     from invites`,
+    [assessment.id, assessment.question_set_id, assessment.total_points, count],
+  );

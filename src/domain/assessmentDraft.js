@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
-import { assessmentForm, MAX_TITLE_CHARS, stepForms } from './assessmentForm';
+import { MAX_TITLE_CHARS, stepForms, timeLimitIn } from './assessmentForm';
 
 const CLOSING_HOUR = 17;
 const USUAL_DAYS_OPEN = 7;
@@ -109,10 +109,10 @@ export function withQuestionMoved(questions, from, to) {
 /** What a taker would be given for a saved assessment, a draft, or a draft of edits; or null with no questions. */
 export function previewOf(assessment, draft) {
   const values = valuesFrom(draft, assessment ? valuesToEdit(assessment) : newValues());
-  const minutes = assessmentForm.fields.timeLimitMin;
-  if (!values.questions.length || !minutes.isValidSync(values.timeLimitMin)) return null;
+  const timeLimitMin = timeLimitIn(values);
+  if (!values.questions.length || !timeLimitMin) return null;
   return {
-    timeLimitMin: minutes.cast(values.timeLimitMin),
+    timeLimitMin,
     questions: values.questions.map(({ correct, keyPoints, testCases, ...asked }) => ({
       ...asked,
       example: testCases?.[0],

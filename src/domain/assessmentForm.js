@@ -23,6 +23,12 @@ const titleField = (noun) => {
     .max(MAX_TITLE_CHARS, message);
 };
 
+const timeLimit = minutesField(MIN_MINUTES);
+
+/** The minutes typed so far, or null while they are not a time limit. */
+export const timeLimitIn = ({ timeLimitMin }) =>
+  timeLimit.isValidSync(timeLimitMin) ? timeLimit.cast(timeLimitMin) : null;
+
 export const stepForms = [
   object({ roleTitle: titleField('role'), title: titleField('title') }),
   object({
@@ -30,7 +36,7 @@ export const stepForms = [
       .min(1, 'Add at least one question.')
       .max(QUESTION_LIMITS.count, `Keep to ${QUESTION_LIMITS.count} questions.`),
   }),
-  object({ timeLimitMin: minutesField(MIN_MINUTES) }),
+  object({ timeLimitMin: timeLimit }),
   object({
     expiresAt: string().test(
       'ahead',

@@ -1,4 +1,5 @@
 import addresses from 'email-addresses';
+import { withoutBullet } from '../utils/bullets';
 import { emailField, nameField } from './personFields';
 
 export const MAX_INVITES_AT_ONCE = 500;
@@ -7,10 +8,9 @@ const MAX_LIST_CHARS = 100_000;
 const WORD = /[^\s,;|:<>()[\]"“”„«»]+/g;
 const CELL = /\s*["“„][^"“”]*["”“]|[^,;|\t]+/g;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
-const BULLET = /^\s*(?:•|(?:[-*–]|\d+[.)])\s)/;
 const BRACKETED_NAME = /^ *\([^()@]*\)/;
 const EDGES = /^[\s:<>()[\]"“”„«»'‘’–—.-]+|[\s:<>([\]"“”„«»'‘’–—-]+$/g;
-const JOINING_WORD = /^(?:and|&|(?:to|cc|bcc):)(?:\s|$)|mailto:/gi;
+const JOINING_WORD = /^[>)\] ]*(?:and|&|(?:to|cc|bcc):)(?:\s|$)|mailto:/gi;
 const HEADING = /^e-?mail([ _]?address)?$/i;
 // Meant as an address, but not one: "amara.example.com" or "amara at example.com".
 const BROKEN_ADDRESS = /@|^\S+\.(com|org|net|edu|io)$| at \S+\.\w/i;
@@ -40,6 +40,8 @@ function addressesIn(line) {
   return [...line.matchAll(WORD)].flatMap(({ 0: word, index: start }) => {
     const address = word.includes('@') && word.replace(/^['‘]|['’]?[.!?]?$/g, '');
     if (!address || !email.isValidSync(address) || !addresses.parseOneAddress(address)) return [];
+    // "<luis ferreira@example.com>" is a typing slip, and its second half may be somebody else's address.
+    if (/<[\w.]+ $/.test(line.slice(Math.max(start - 64, 0), start))) return [];
     const end = start + word.length;
     const bracketed = BRACKETED_NAME.exec(line.slice(end))?.[0] ?? '';
     return [{ email: email.cast(address), start, end: end + bracketed.length, bracketed }];
@@ -83,7 +85,7 @@ export function readInviteList(text) {
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .split(/[\r\n\u2028]+/)
-    .map((line) => readLine(line.replace(BULLET, '')));
+    .map((line) => readLine(withoutBullet(line)));
   const names = new Map();
   for (const { email, name } of lines.flatMap(({ people }) => people))
     names.set(email, names.get(email) ?? name);

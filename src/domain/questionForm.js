@@ -1,15 +1,21 @@
 import { array, object, string } from 'yup';
+import { FUNCTION_NAME } from '../../supabase/functions/_shared/rules/functionName';
 import { QUESTION_LIMITS as LIMITS } from '../../supabase/functions/_shared/rules/questions';
+import { withoutBullet } from '../utils/bullets';
 import { wholeNumberField } from './assessmentNumbers';
 
 export { QUESTION_LIMITS, QUESTION_TYPES } from '../../supabase/functions/_shared/rules/questions';
 
+export const USUAL_LANGUAGES = ['JavaScript', 'Python', 'Java', 'SQL'];
 const USUAL_POINTS = { mcq: 1, coding: 10, written: 5, spoken: 5 };
 
 const isFilled = (text) => Boolean(text?.trim());
 const upTo = (chars) => string().max(chars, `Use at most ${chars.toLocaleString('en')} characters.`);
 
 export const takesTestCases = (language = '') => /^(js|java ?script|node(\.?js)?)$/i.test(language.trim());
+
+const languageName = (language = 'javascript') =>
+  USUAL_LANGUAGES.find((name) => name.toLowerCase() === language) ?? language;
 
 function isJson(text) {
   try {
@@ -27,7 +33,7 @@ const asArguments = (text = '') => asJson(`[${text.trim()}]`);
 const linesOf = (text = '') =>
   text
     .split(/[\r\n]+/)
-    .map((line) => line.replace(/^\s*(?:•|(?:[-*–]|\d+[.)])\s)/, '').trim())
+    .map((line) => withoutBullet(line).trim())
     .filter(Boolean);
 
 const isUsed = ({ args, expected }) => isFilled(args) || isFilled(expected);
@@ -43,7 +49,7 @@ export const fieldsOf = (question) => ({
     text,
     isCorrect: question.correct?.includes(index) ?? false,
   })),
-  language: question.language ?? 'JavaScript',
+  language: languageName(question.language),
   starterCode: question.starterCode ?? '',
   functionName: question.functionName ?? '',
   // Arguments are edited as they stand in a call, without the brackets of the stored list.
@@ -101,7 +107,7 @@ function choiceProblem(fields) {
 function functionNameProblem({ functionName = '', starterCode, testCases }) {
   const name = functionName.trim();
   if (!name) return testCases.some(isUsed) ? 'Name the function that the test cases call.' : null;
-  if (!/^[A-Za-z_$][\w$]{0,63}$/.test(name)) return 'Give the name alone, such as sumPrices.';
+  if (!FUNCTION_NAME.test(name)) return 'Give the name alone, such as sumPrices.';
   return isFilled(starterCode) && !starterCode.includes(name) ? `The starter code has no ${name}.` : null;
 }
 

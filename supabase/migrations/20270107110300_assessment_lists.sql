@@ -114,7 +114,7 @@ begin
       select * from private.visible_invites where assessment_id = p_assessment_id and not from_shared_link
     ), page as (
       select * from personal where p_search = '' or private.is_person_sought(name, email, p_search)
-      order by created_at desc, lower(coalesce(name, email)), id offset greatest(p_offset, 0) limit 21
+      order by created_at desc, email, id offset greatest(p_offset, 0) limit 21
     )
     select private.page_from((select jsonb_agg(page) from page), p_offset) || jsonb_build_object(
       'assessment', private.assessment_outline(assessment),

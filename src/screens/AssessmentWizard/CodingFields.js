@@ -8,7 +8,7 @@ import { PresetField } from '../../components/PresetField';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { QUESTION_LIMITS, takesTestCases } from '../../domain/questionForm';
+import { QUESTION_LIMITS, takesTestCases, USUAL_LANGUAGES } from '../../domain/questionForm';
 import { type } from '../../styles/theme';
 
 const CodeField = (field) => (
@@ -61,7 +61,7 @@ export function CodingFields({ form: { values, setFieldValue } }) {
         name="editing.language"
         label="Language"
         kind="verbatim"
-        presets={['JavaScript', 'Python', 'Java', 'SQL']}
+        presets={USUAL_LANGUAGES}
         hint={isRun ? undefined : 'Only JavaScript is run. Other languages are scored on key points.'}
       />
       <CodeField name="editing.starterCode" label="Starter code" multiline />

@@ -36,43 +36,45 @@ export function OptionFields({ form: { values, errors, submitCount, setFieldValu
     );
 
   return (
-    <Labelled label="Options" hint={marking.hint} error={submitCount > 0 && errors.editing?.options}>
-      <ChipGroup
-        label="How many options can be chosen"
-        options={[
-          { value: false, label: 'One answer' },
-          { value: true, label: 'Several answers' },
-        ]}
-        value={multiple}
-        onChange={(value) => setFieldValue('editing.multiple', value)}
-      />
-      {options.map((option, index) => (
-        <Row key={index} gap="xs">
-          <IconButton
-            role={marking.role}
-            aria-checked={option.isCorrect}
-            label={`Option ${index + 1} is correct`}
-            icon={option.isCorrect ? marking.on : marking.off}
-            tone={option.isCorrect ? 'good' : 'muted'}
-            onPress={() => markCorrect(option)}
-          />
-          <Field
-            grow
-            hideLabel
-            label={`Option ${index + 1}`}
-            placeholder={`Option ${index + 1}`}
-            value={option.text}
-            onChangeText={(text) => setFieldValue(`editing.options.${index}.text`, text)}
-          />
-          <IconButton
-            icon={mdiClose}
-            tone="muted"
-            label={`Remove option ${index + 1}`}
-            disabled={options.length <= QUESTION_LIMITS.minOptions}
-            onPress={() => setOptions(options.filter((other) => other !== option))}
-          />
-        </Row>
-      ))}
+    <>
+      <Labelled label="Options" hint={marking.hint} error={submitCount > 0 && errors.editing?.options}>
+        <ChipGroup
+          label="How many options can be chosen"
+          options={[
+            { value: false, label: 'One answer' },
+            { value: true, label: 'Several answers' },
+          ]}
+          value={multiple}
+          onChange={(value) => setFieldValue('editing.multiple', value)}
+        />
+        {options.map((option, index) => (
+          <Row key={index} gap="xs">
+            <IconButton
+              role={marking.role}
+              aria-checked={option.isCorrect}
+              label={`Option ${index + 1} is correct`}
+              icon={option.isCorrect ? marking.on : marking.off}
+              tone={option.isCorrect ? 'good' : 'muted'}
+              onPress={() => markCorrect(option)}
+            />
+            <Field
+              grow
+              hideLabel
+              label={`Option ${index + 1}`}
+              placeholder={`Option ${index + 1}`}
+              value={option.text}
+              onChangeText={(text) => setFieldValue(`editing.options.${index}.text`, text)}
+            />
+            <IconButton
+              icon={mdiClose}
+              tone="muted"
+              label={`Remove option ${index + 1}`}
+              disabled={options.length <= QUESTION_LIMITS.minOptions}
+              onPress={() => setOptions(options.filter((other) => other !== option))}
+            />
+          </Row>
+        ))}
+      </Labelled>
       {options.length < QUESTION_LIMITS.options && (
         <Row>
           <Chip
@@ -83,6 +85,6 @@ export function OptionFields({ form: { values, errors, submitCount, setFieldValu
           />
         </Row>
       )}
-    </Labelled>
+    </>
   );
 }

@@ -1,17 +1,28 @@
 import { mdiTimerOutline } from '@mdi/js';
+import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
 import { PresetField } from '../../components/PresetField';
-import { suggestedMinutes } from '../../domain/assessmentForm';
+import { Ring } from '../../components/Ring';
+import { Text } from '../../components/Text';
+import { suggestedMinutes, timeLimitIn } from '../../domain/assessmentForm';
+import { MAX_MINUTES } from '../../domain/assessmentNumbers';
 import { countOf } from '../../utils/words';
 
 export function TimeStep({ form: { values, submitForm } }) {
+  const minutes = timeLimitIn(values);
   return (
     <>
+      <Column center aria-hidden>
+        <Ring size={148} share={(minutes ?? 0) / MAX_MINUTES}>
+          <Text variant="hero">{minutes ?? '–'}</Text>
+          <Text variant="label">min</Text>
+        </Ring>
+      </Column>
       <PresetField
         name="timeLimitMin"
         label="Time limit in minutes"
         inputMode="numeric"
-        presets={[10, 15, 20, 30, 45, 60, 90, 120]}
+        presets={[15, 30, 45, 60]}
         unit="min"
         onSubmitEditing={submitForm}
       />

@@ -1,7 +1,7 @@
 import { mdiHistory } from '@mdi/js';
 import { FormikProvider } from 'formik';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -44,10 +44,10 @@ export function WizardForm({ title, jobs, draft, startingValues, onPreview }) {
   }, [step]);
 
   const header = (
-    <>
+    <View style={styles.header}>
       <TopBar title={title} onBack={stepBack} />
       <StepBar step={step + 1} of={STEPS.length} />
-    </>
+    </View>
   );
   const footer = (
     <>
@@ -92,5 +92,6 @@ export function WizardForm({ title, jobs, draft, startingValues, onPreview }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: space.md, paddingBottom: space.xs },
+  header: { paddingBottom: space.sm },
+  heading: { paddingTop: space.sm, paddingBottom: space.xs },
 });

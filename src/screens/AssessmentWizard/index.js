@@ -24,8 +24,11 @@ export function AssessmentWizard({ route }) {
   const draftName = draftNameFor(params);
   const draft = useFormDraft(draftName);
   const title = assessmentId ? 'Edit assessment' : 'New assessment';
+  const job = jobs.data?.find(({ id }) => id === jobId);
+  // A saved copy of the list may not have a job that was posted a moment ago.
+  const awaitsJobs = !jobs.isFetchedAfterMount && (!jobs.data || (jobId && !job && jobs.isFetching));
 
-  if (draft.stored === undefined || (source.isEnabled && !source.data) || (!jobs.data && !jobs.isFetched)) {
+  if (draft.stored === undefined || (source.isEnabled && !source.data) || awaitsJobs) {
     return (
       <Screen header={<TopBar title={title} onBack={go.back} />}>
         <ReadStatus query={source} />
@@ -36,7 +39,6 @@ export function AssessmentWizard({ route }) {
   function startingValues() {
     if (assessmentId) return reopen ? valuesToReopen(source.data) : valuesToEdit(source.data);
     if (copyOf) return valuesToCopy(source.data, newId());
-    const job = jobs.data?.find(({ id }) => id === jobId);
     return withRole(newValues(newId()), job ?? { title: '' });
   }
 

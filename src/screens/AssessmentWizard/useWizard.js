@@ -30,10 +30,15 @@ export function useWizard({ stored, keep, discard }, startingValues) {
     go.to('AssessmentResults', { assessmentId: saved.id });
   }
 
+  function keepQuestion({ editing, ...values }) {
+    const questions = withQuestion(values.questions, questionFrom(editing));
+    if (questions.length > values.questions.length) toast(`Question ${questions.length} added`);
+    show({ ...values, questions, editing: null });
+  }
+
   async function goOn(values) {
-    const { editing, questions, step } = values;
-    if (editing)
-      return show({ ...values, editing: null, questions: withQuestion(questions, questionFrom(editing)) });
+    const { editing, step } = values;
+    if (editing) return keepQuestion(values);
     return step + 1 < stepForms.length ? show({ ...values, step: step + 1 }) : save(values);
   }
 

@@ -15,7 +15,7 @@ import { AnswerBody } from './AnswerBody';
 
 const arrivalOf = ({ cause, arrived_at }, attempt) =>
   cause === 'late'
-    ? `Arrived ${formatDistanceStrict(arrived_at, attempt.submitted_at)} after the attempt closed (${formatRecent(arrived_at)}).`
+    ? `Arrived ${formatDistanceStrict(arrived_at, attempt.submitted_at, { roundingMethod: 'ceil' })} after the attempt closed (${formatRecent(arrived_at)}).`
     : `Came from a tab or device that they had left (${formatRecent(arrived_at)}).`;
 
 export function LateAnswer({ attempt, question, late, number }) {

@@ -43,7 +43,7 @@ export function Summary({ attempt }) {
       <Row gap="gap">
         <AttemptMark attempt={attempt} />
         <Column grow gap="xs">
-          <Text variant="question" role="heading" aria-level={2}>
+          <Text variant="heading" role="heading" aria-level={2}>
             {attempt.name}
           </Text>
           <Text variant="caption" selectable>
