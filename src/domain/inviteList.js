@@ -1,17 +1,20 @@
 import addresses from 'email-addresses';
 import { withoutBullet } from '../utils/bullets';
+import { withTablesAsPeople } from './inviteTable';
 import { emailField, nameField } from './personFields';
 
 export const MAX_INVITES_AT_ONCE = 500;
 const MAX_LIST_CHARS = 100_000;
+// A mail app can write each address up to three times.
+const MAX_ADDRESSES = 3 * MAX_INVITES_AT_ONCE;
+const MAX_CELL_CHARS = 300;
 
-const WORD = /[^\s,;|:<>()[\]"“”„«»]+/g;
+const WORD = /[^\s,、;|:<>()[\]"“”„«»–—]+/g;
 const CELL = /\s*["“„][^"“”]*["”“]|[^,;|\t]+/g;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const BRACKETED_NAME = /^ *\([^()@]*\)/;
 const EDGES = /^[\s:<>()[\]"“”„«»'‘’–—.-]+|[\s:<>([\]"“”„«»'‘’–—-]+$/g;
 const JOINING_WORD = /^[>)\] ]*(?:and|&|(?:to|cc|bcc):)(?:\s|$)|mailto:/gi;
-const HEADING = /^e-?mail([ _]?address)?$/i;
 // Meant as an address, but not one: "amara.example.com" or "amara at example.com".
 const BROKEN_ADDRESS = /@|^\S+\.(com|org|net|edu|io)$| at \S+\.\w/i;
 
@@ -20,7 +23,7 @@ const personName = nameField();
 
 const cellsIn = (text) =>
   (text.match(CELL) ?? [])
-    .map((cell) => cell.replace(/\s+/g, ' ').trim().replace(JOINING_WORD, '').replace(EDGES, ''))
+    .map((cell) => cell.replace(/\s+/g, ' ').trim().slice(0, MAX_CELL_CHARS).replace(JOINING_WORD, '').replace(EDGES, ''))
     .map((cell) => (cell.includes('(') ? cell : cell.replace(/\)$/, '')))
     .filter((cell) => /\p{L}|@/u.test(cell));
 
@@ -38,7 +41,7 @@ function nameAmong(cells, isMailStyle) {
 
 function addressesIn(line) {
   return [...line.matchAll(WORD)].flatMap(({ 0: word, index: start }) => {
-    const address = word.includes('@') && word.replace(/^['‘]|['’]?[.!?]?$/g, '');
+    const address = word.includes('@') && word.replace(/[‘’]/g, "'").replace(/^'|'?[.!?]?$/g, '');
     if (!address || !email.isValidSync(address) || !addresses.parseOneAddress(address)) return [];
     // "<luis ferreira@example.com>" is a typing slip, and its second half may be somebody else's address.
     if (/<[\w.]+ $/.test(line.slice(Math.max(start - 64, 0), start))) return [];
@@ -51,10 +54,7 @@ function addressesIn(line) {
 function readLine(line) {
   const found = addressesIn(line);
   const gaps = [...found, {}].map(({ start }, index) => cellsIn(line.slice(found[index - 1]?.end, start)));
-  if (!found.length) {
-    const isNoise = !gaps[0].length || gaps[0].some((cell) => HEADING.test(cell));
-    return { people: [], unread: isNoise ? [] : [line.trim()] };
-  }
+  if (!found.length) return { people: [], unread: gaps[0].length ? [line.trim()] : [] };
   const isMailStyle = line.includes('<');
   const namesFollow = !isMailStyle && !gaps[0].length && gaps.slice(1).every((cells) => cells.length);
   const spare = namesFollow ? gaps.shift() : gaps.pop();
@@ -79,13 +79,10 @@ function readLine(line) {
  */
 export function readInviteList(text) {
   const tooMany = `Invite up to ${MAX_INVITES_AT_ONCE} people at a time.`;
-  if (text.length > MAX_LIST_CHARS)
+  if (text.length > MAX_LIST_CHARS || text.match(/@/g)?.length > MAX_ADDRESSES)
     return { people: [], unread: [], problem: `This list is too long. ${tooMany}` };
-  const lines = text
-    .normalize('NFKC')
-    .replace(INVISIBLE, '')
-    .split(/[\r\n\u2028]+/)
-    .map((line) => readLine(withoutBullet(line)));
+  const typed = text.normalize('NFKC').replace(INVISIBLE, '').split(/[\r\n\u2028]+/);
+  const lines = withTablesAsPeople(typed).map((line) => readLine(withoutBullet(line)));
   const names = new Map();
   for (const { email, name } of lines.flatMap(({ people }) => people))
     names.set(email, names.get(email) ?? name);
