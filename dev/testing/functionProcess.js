@@ -4,11 +4,10 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { HOSTED_DENO } from '../hostedDeno.js';
 import { localSupabase, workerHeaders } from '../localSupabase.js';
 import { invoke } from './calls.js';
 
-// The version that hosted functions run on.
-const DENO = 'node_modules/deno/deno';
 const DENO_FLAGS = ['--allow-all', '--quiet', '--no-config', '--no-lock', '--node-modules-dir=none'];
 const MS_PER_TICK = 10;
 
@@ -37,7 +36,7 @@ const peakBytesOf = (pid) => /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/st
 
 /** Runs an Edge Function in a Deno process of its own, with these secrets, against the local Supabase. */
 export async function startFunction(name, secrets = {}) {
-  const child = spawn(DENO, ['run', ...DENO_FLAGS, 'dev/testing/functionHost.js', name], {
+  const child = spawn(HOSTED_DENO, ['run', ...DENO_FLAGS, 'dev/testing/functionHost.js', name], {
     env: environment(secrets),
     stdio: ['pipe', 'pipe', 'inherit'],
   });
