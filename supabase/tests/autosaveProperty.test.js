@@ -28,6 +28,9 @@ const steps = fc.array(
   { maxLength: 80, size: 'max' },
 );
 
+// Killed while drafts move to a new writer number, and again after one more edit. Few random runs get here.
+const KILLED_MID_TAKEOVER = [['kill'], ['edit', 'a'], ['kill', 2], ['carryAll'], ['edit', 'a'], ['kill']];
+
 // Each edit's text is the next whole number, so a larger one is always newer.
 const readServer = async (attemptId) =>
   (
@@ -139,7 +142,7 @@ test(
           [story.attemptId],
         );
       }),
-      { numRuns: RUNS, seed: SEED },
+      { numRuns: RUNS, seed: SEED, examples: [[KILLED_MID_TAKEOVER]] },
     );
   },
   60_000 + RUNS * 3000,

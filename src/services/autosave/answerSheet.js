@@ -45,8 +45,13 @@ export function createAnswerSheet({ store, prefix, timers, copy, state, update, 
     async open(writer = 0) {
       const saved = await copy.readAnswers();
       await outbox.open();
-      if (writer) revision = highestRevision([...saved, ...drafts()]) + REVISIONS_SKIPPED_AT_RESTART;
-      return newestByQuestion([...saved, ...drafts().filter((draft) => draft.writer >= writer)]);
+      const stored = [...saved, ...drafts().filter((draft) => draft.writer >= writer)];
+      if (!writer) return newestByQuestion(stored);
+      revision = highestRevision([...saved, ...drafts()]) + REVISIONS_SKIPPED_AT_RESTART;
+      // A takeover that was cut short leaves copies under a number that would outrank later edits.
+      return newestByQuestion(
+        stored.map((answer) => ({ ...answer, writer: Math.min(answer.writer, writer) })),
+      );
     },
 
     write(questionId, content) {
