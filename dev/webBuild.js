@@ -12,7 +12,7 @@ export const PHONE_BUILD = '.cache/phones';
 export const TEST_SENTRY_ORIGIN = 'http://127.0.0.1:54399';
 
 /** Build settings for the local Supabase, whatever .env says. */
-export const testBuildSettings = () => ({
+const testBuildSettings = () => ({
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DOTENV: '1',

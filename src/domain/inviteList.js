@@ -3,7 +3,7 @@ import { withoutBullet } from '../utils/bullets';
 import { withTablesAsPeople } from './inviteTable';
 import { emailField, nameField } from './personFields';
 
-export const MAX_INVITES_AT_ONCE = 500;
+const MAX_INVITES_AT_ONCE = 500;
 const MAX_LIST_CHARS = 100_000;
 // A mail app can write each address up to three times.
 const MAX_ADDRESSES = 3 * MAX_INVITES_AT_ONCE;
@@ -23,7 +23,9 @@ const personName = nameField();
 
 const cellsIn = (text) =>
   (text.match(CELL) ?? [])
-    .map((cell) => cell.replace(/\s+/g, ' ').trim().slice(0, MAX_CELL_CHARS).replace(JOINING_WORD, '').replace(EDGES, ''))
+    .map((cell) =>
+      cell.replace(/\s+/g, ' ').trim().slice(0, MAX_CELL_CHARS).replace(JOINING_WORD, '').replace(EDGES, ''),
+    )
     .map((cell) => (cell.includes('(') ? cell : cell.replace(/\)$/, '')))
     .filter((cell) => /\p{L}|@/u.test(cell));
 
@@ -81,7 +83,10 @@ export function readInviteList(text) {
   const tooMany = `Invite up to ${MAX_INVITES_AT_ONCE} people at a time.`;
   if (text.length > MAX_LIST_CHARS || text.match(/@/g)?.length > MAX_ADDRESSES)
     return { people: [], unread: [], problem: `This list is too long. ${tooMany}` };
-  const typed = text.normalize('NFKC').replace(INVISIBLE, '').split(/[\r\n\u2028]+/);
+  const typed = text
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .split(/[\r\n\u2028]+/);
   const lines = withTablesAsPeople(typed).map((line) => readLine(withoutBullet(line)));
   const names = new Map();
   for (const { email, name } of lines.flatMap(({ people }) => people))
