@@ -32,6 +32,15 @@ export async function startAsGuest(page, token, person) {
   await pressStart(page);
 }
 
+export async function continueInNewTab(context, token, email) {
+  const tab = await context.newPage();
+  await tab.goto(`/a/${token}`);
+  await field(tab, 'E-mail').fill(email);
+  await button(tab, 'Continue').click();
+  await expect(answerBox(tab)).toBeVisible();
+  return tab;
+}
+
 export async function startRecording(page) {
   await button(page, 'Start recording').click();
   await expect(shown(page, /^0:(?!00)\d\d$/)).toBeVisible();

@@ -17,8 +17,14 @@ test.each([
   ['a numbered list', both(({ name, email }, place) => `${place + 1}. ${name} – ${email}`, '\n')],
   ['odd spaces', both(({ name, email }) => `• ${name.replace(' ', '\u00a0')}:  \u200b${email}`, '\n')],
   ['spreadsheet cells', `Name\tE-mail\tCity\n${both(({ name, email }) => `${name}\t${email}\tCork`, '\n')}`],
-  ['headed columns in any order', `City;Surname;Email address;First name\n${both(({ name, email }) => `Cork;${name.split(' ')[1]};${email};${name.split(' ')[0]}`, '\n')}`],
-  ['a phone’s curled apostrophe and long dash', both(({ name, email }) => `${name}—${email.replace("'", '’')}`, '\n')],
+  [
+    'headed columns in any order',
+    `City;Surname;Email address;First name\n${both(({ name, email }) => `Cork;${name.split(' ')[1]};${email};${name.split(' ')[0]}`, '\n')}`,
+  ],
+  [
+    'a phone’s curled apostrophe and long dash',
+    both(({ name, email }) => `${name}—${email.replace("'", '’')}`, '\n'),
+  ],
   ['the address first', both(({ name, email }) => `"${email}";"${name}";"2027-01-07"`, '\n')],
   ['two name columns', both(({ name, email }, place) => `${place},${name.replace(' ', ',')},${email}`, '\n')],
 ])('reads people from %s', (_form, text) => {

@@ -8,7 +8,8 @@ const NAME_HEADINGS = [
 ];
 const DELIMITERS = ['\t', ';', ',', '|'];
 
-const cellsOf = (line, delimiter) => (Papa.parse(line, { delimiter }).data[0] ?? []).map((cell) => cell.trim());
+const cellsOf = (line, delimiter) =>
+  (Papa.parse(line, { delimiter }).data[0] ?? []).map((cell) => cell.trim());
 
 function columnsIn(line) {
   for (const delimiter of DELIMITERS) {
@@ -16,7 +17,8 @@ function columnsIn(line) {
     const placeOf = (pattern) => headings.findIndex((heading) => pattern.test(heading));
     const email = placeOf(EMAIL_HEADING);
     const [first, whole, last] = NAME_HEADINGS.map(placeOf);
-    if (email >= 0) return { delimiter, email, names: first >= 0 && last >= 0 ? [first, last] : [first, whole, last] };
+    if (email >= 0)
+      return { delimiter, email, names: first >= 0 && last >= 0 ? [first, last] : [first, whole, last] };
   }
   return null;
 }

@@ -1,9 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { guardExit } from '../lib/exitGuard';
-import { keepAwake } from '../lib/keepAwake';
 
-/** Keeps a running attempt's screen on, and turns every way of leaving it into a question. */
+/** Turns every way of leaving a running attempt into a question. */
 export function useLeaveWarning(token) {
   const navigation = useNavigation();
   const [step, setStep] = useState('staying');
@@ -11,7 +10,6 @@ export function useLeaveWarning(token) {
 
   usePreventRemove(isGuarded, () => setStep('asking'));
   useEffect(() => (isGuarded ? guardExit(() => setStep('asking')) : undefined), [isGuarded]);
-  useEffect(() => keepAwake('assessment'), []);
 
   useEffect(() => {
     if (step !== 'leaving') return;

@@ -38,9 +38,9 @@ export function formatRecent(moment) {
   return isToday ? formatClock(moment) : `${formatDay(moment)}, ${formatClock(moment)}`;
 }
 
-/** "0:47", or "2:05:00" from an hour up. */
+/** "0:47", or "2:05:00" from an hour up. A player that has not loaded yet may give no finite number. */
 export function formatSeconds(seconds) {
-  return new Date(Math.round(seconds) * 1000)
+  return new Date(Number.isFinite(seconds) ? Math.round(seconds) * 1000 : 0)
     .toISOString()
     .slice(11, 19)
     .replace(/^(00:)?0?/, '');

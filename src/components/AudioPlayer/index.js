@@ -9,7 +9,8 @@ import { Text } from '../Text';
 import { Touch } from '../Touch';
 import { usePlayback } from './usePlayback';
 
-export function AudioPlayer({ uri, durationSec, label = 'the recording' }) {
+/** After a failure Play calls `onRetry`, if given, so that an address that has expired can be renewed. */
+export function AudioPlayer({ uri, durationSec, label = 'the recording', onRetry }) {
   const { isPlaying, hasFailed, playedSec, lengthSec, play, pause } = usePlayback(uri);
   // A browser's recording does not state its own length.
   const totalSec = durationSec || lengthSec;
@@ -18,7 +19,7 @@ export function AudioPlayer({ uri, durationSec, label = 'the recording' }) {
       <Touch
         label={`${isPlaying ? 'Pause' : 'Play'} ${label}`}
         disabled={!uri}
-        onPress={isPlaying ? pause : play}
+        onPress={isPlaying ? pause : (hasFailed && onRetry) || play}
         style={styles.button}
       >
         <Disc icon={isPlaying ? mdiPause : mdiPlay} />

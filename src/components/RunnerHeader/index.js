@@ -34,7 +34,9 @@ export function RunnerHeader({ secondsLeft, badge, step, of, onClock, onOverview
       <Row gap="xs">
         <Row wrap gap="xs" style={styles.status}>
           <Clock secondsLeft={secondsLeft} onPress={onClock} />
-          <Badge {...badge} style={styles.badge} />
+          <View style={styles.badge}>
+            <Badge {...badge} />
+          </View>
         </Row>
         {onOverview && (
           <View style={styles.overview}>
@@ -53,6 +55,6 @@ const styles = StyleSheet.create({
   clock: { flexDirection: 'row', alignItems: 'center', gap: space.xs, borderRadius: radius.key },
   // The digits differ in width, and the badge must not shift with them.
   digits: { minWidth: textSize(78) },
-  badge: { marginHorizontal: 'auto' },
+  badge: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(100), alignItems: 'center' },
   overview: { marginRight: -10 },
 });

@@ -22,6 +22,11 @@ import { countOf, firstNameOf } from '../../utils/words';
 import { Banner } from './Banner';
 import { DeletionRequested, DeletionSheet } from './deletion';
 
+function headlineOf({ timedOut, answeredCount, uploadingCount }) {
+  if (!answeredCount && !uploadingCount) return timedOut ? 'Time is up' : 'Your attempt is over';
+  return timedOut ? 'Time is up, and your answers are in' : 'Your answers are in';
+}
+
 function StillWaiting({ state }) {
   const refusal = refusedRecordingOf(state);
   if (refusal) return <Banner lead="A recording could not be sent." advice={refusal} />;
@@ -66,7 +71,7 @@ export function Confirmation({ run }) {
         <ResultCard tag="Submitted">
           <PageStart style={styles.heading}>
             <Text variant="title" center>
-              {receipt.timedOut ? 'Time is up, and your answers are in' : 'Your answers are in'}
+              {headlineOf(receipt)}
             </Text>
             <WarmText center>{`Thank you, ${firstNameOf(receipt.name)}`}</WarmText>
           </PageStart>
@@ -91,5 +96,5 @@ export function Confirmation({ run }) {
 
 const styles = StyleSheet.create({
   middle: { justifyContent: 'center' },
-  heading: { gap: space.sm },
+  heading: { gap: space.sm, marginHorizontal: -space.gap },
 });

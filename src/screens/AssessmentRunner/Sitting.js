@@ -6,6 +6,7 @@ import { QuestionPage } from '../../components/QuestionPage';
 import { Screen } from '../../components/Screen';
 import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { useAttempt, useRecording } from '../../hooks/useRunningAttempt';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { useSpeech } from '../../hooks/useSpeech';
 import { LiveHeader } from './LiveHeader';
 import { OverviewSheet } from './OverviewSheet';
@@ -45,6 +46,8 @@ export function Sitting({ run, token }) {
     recording: useRecording(run, question?.id),
     onRecorded: (take) => run.record(question.id, take),
   });
+
+  useScreenAwake();
 
   const stopRecording = speech.stop;
   useEffect(() => {

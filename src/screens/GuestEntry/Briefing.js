@@ -12,8 +12,10 @@ import { WarmText } from '../../components/WarmText';
 import { questionKindNames } from '../../data/questionKinds';
 import { formatDay, formatZonedClock } from '../../utils/time';
 
+const LARGE_TITLE_CHARS = 48;
+
 const IDENTITY_NOTES = {
-  waiting: 'A photo of your ID and a selfie, first',
+  waiting: 'Your photo ID and a selfie',
   consented: 'Your two photos are ready',
   declined: 'Skipped, so a person will check',
   no_camera: 'No camera, so a person will check',
@@ -40,7 +42,7 @@ export const Briefing = memo(function Briefing({ link, identity, onOpen }) {
     <>
       <Column gap="xs">
         <WarmText center>{`${link.employerName} invites you`}</WarmText>
-        <Text variant="title" center>
+        <Text variant={link.title.length > LARGE_TITLE_CHARS ? 'section' : 'title'} center>
           {link.title}
         </Text>
       </Column>

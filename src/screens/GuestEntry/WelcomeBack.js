@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
 import { FormField } from '../../components/FormField';
 import { PromptForm } from '../../components/PromptForm';
 import { Text } from '../../components/Text';
@@ -18,13 +19,13 @@ export function WelcomeBack({ seats, link, onBack, onContinue, onSomeoneElse }) 
       below={<Button kind="quiet" label="Someone else" onPress={onSomeoneElse} />}
     >
       {(form) => (
-        <>
+        <Column gap="lg">
           <Text tone="muted" center>
             This link was started on this device. Enter the e-mail you used to get back to your answers or
             your receipt.
           </Text>
           <FormField name="email" label="E-mail" kind="email" onSubmitEditing={form.submitForm} />
-        </>
+        </Column>
       )}
     </PromptForm>
   );
