@@ -67,6 +67,14 @@ describe('written answers', () => {
     ]);
   });
 
+  test.each([
+    ['2.5 mL', '5.2 mL'],
+    ['-18 degrees', '18 degrees'],
+    ['C#', 'C++'],
+  ])('the key %j does not match the answer %j', async (key, wrongAnswer) => {
+    expect(await scoresFor({ ...written, keyPoints: [key] }, [key, wrongAnswer])).toEqual([4, 0]);
+  });
+
   test('a question that names its own answer is still scored', async () => {
     const question = { ...written, prompt: 'Is TCP or UDP reliable?', keyPoints: ['TCP'] };
     expect(await scoresFor(question, ['TCP is', 'UDP is', question.prompt])).toEqual([4, 0, 0]);

@@ -1,6 +1,6 @@
 import { integer, shape, text } from '../_shared/ai/replySchema.js';
 import { termsOf } from '../_shared/scoring/terms.js';
-import { keyPointCoverage } from './keyPointCoverage.js';
+import { measureKeyPointCoverage } from './keyPointCoverage.js';
 import { pointsFor, shortened } from './points.js';
 
 const COVERED_FROM = 0.8;
@@ -23,7 +23,7 @@ function scoreByKeyPoints({ prompt, points, answer, ...question }) {
   const keyPoints = question.keyPoints.filter((point) => termsOf(point).length);
   if (!keyPoints.length)
     return { score: null, reason: 'This question has no key points to look for. Score it yourself.' };
-  const coverage = keyPointCoverage({ prompt, keyPoints, answer });
+  const coverage = measureKeyPointCoverage({ prompt, keyPoints, answer });
   const share = coverage.reduce((sum, part) => sum + part) / coverage.length;
   return { score: pointsFor(share, points), reason: reasonFrom(keyPoints, coverage) };
 }

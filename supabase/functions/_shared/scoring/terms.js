@@ -1,6 +1,6 @@
 import { stemmer } from 'npm:stemmer@2.0.1';
-import { fold } from '../rules/fold.js';
 import { SYNONYM_GROUPS } from './synonyms.js';
+import { splitIntoTokens } from './tokens.js';
 
 const RELATED_LIKENESS = 0.75;
 const MISSPELLING_FROM_LIKENESS = 0.7;
@@ -27,7 +27,7 @@ for (const group of SYNONYM_GROUPS.map((words) => words.map(stemmer))) {
 
 /** The stems of a text's meaningful words, each once, so that saying a word again adds nothing. */
 export function termsOf(text) {
-  const words = new Set(fold(text).match(/\p{L}[\p{L}\p{M}]{0,39}|\d{1,20}/gu));
+  const words = new Set(splitIntoTokens(text));
   const meaningful = [...words].filter((word) => !EMPTY_WORDS.has(word));
   return [...new Set(meaningful.map((word) => NUMERALS.get(word) ?? stemmer(word)))];
 }
