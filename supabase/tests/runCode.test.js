@@ -44,6 +44,17 @@ test('a program sees nothing of the server, or of an earlier case', async () => 
   expect(await run(code)).toEqual([{ returned: '[]' }, { returned: '[]' }]);
 });
 
+test('structuredClone returns a deep copy', async () => {
+  const code = `function twice(n) {
+    const original = { lists: new Map([['first', [n]]]) };
+    original.self = original;
+    const copy = structuredClone(original);
+    copy.self.lists.get('first').push(n);
+    return [original.lists.get('first'), copy.lists.get('first')];
+  }`;
+  expect(await run(code)).toEqual([{ returned: '[[1],[1,1]]' }, { returned: '[[2],[2,2]]' }]);
+});
+
 test('only the worker can run code', async () => {
   await expect(run('1', { account: await newRecruiter() })).rejects.toMatchObject({ status: 401 });
 });

@@ -5,6 +5,7 @@ import {
   newVariant,
   Scope,
 } from 'npm:quickjs-emscripten-core@0.32.0';
+import { SANDBOX_GLOBALS } from './sandboxGlobals.js';
 import { stepBudget } from './stepBudget.js';
 
 const MAX_STACK_BYTES = 256 * 1024;
@@ -17,9 +18,7 @@ const MAX_ERROR_CHARS = 120;
 export const RAN_TOO_LONG = { fault: 'ran too long and was stopped' };
 const OUT_OF_MEMORY = { fault: 'used too much memory and was stopped' };
 
-// People leave logging and exports in, as they would in their own editor.
-const SURROUNDINGS = `globalThis.console = new Proxy({}, { get: () => () => {} });
-  globalThis.exports = {}; globalThis.module = { exports };`;
+// An answer is evaluated as a script, where `export` is a syntax error.
 const asScript = (code) => code.replace(/^[ \t]*export[ \t]+(default[ \t]+|\{[^{}]*\};?)?/gm, '');
 
 const callSource = (functionName, args) => `(async () => {
@@ -74,7 +73,7 @@ export async function runProgram({ code, functionName, calls }) {
     quickJs ??= await newQuickJs();
     const turn = nextTurn();
     try {
-      return callOnce(quickJs, [SURROUNDINGS, script, callSource(functionName, args)], turn.shouldStop);
+      return callOnce(quickJs, [SANDBOX_GLOBALS, script, callSource(functionName, args)], turn.shouldStop);
     } catch (error) {
       const fault = faultFrom(error);
       if (fault === OUT_OF_MEMORY) {
