@@ -1,2 +1,9 @@
 export { findSkills } from './findSkills.js';
-export { canonicalSkill, skillField, skillKey, suggestSkills, uniqueSkills } from './skillNames.js';
+export {
+  canonicalSkill,
+  isCredential,
+  skillField,
+  skillKey,
+  suggestSkills,
+  uniqueSkills,
+} from './skillNames.js';

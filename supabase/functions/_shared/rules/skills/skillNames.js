@@ -19,6 +19,10 @@ export const skillKey = (text) => fold(canonicalSkill(text));
 
 export const skillField = (text) => entryFor(text)?.field ?? null;
 
+/** Whether `skill` is something held, such as a licence, and not something practised. */
+export const isCredential = (skill) =>
+  /\b(licen[cs]e|certificate|certification|card|clearance|permit)$/i.test(skill);
+
 export function uniqueSkills(names) {
   const byKey = new Map();
   for (const name of names.map(canonicalSkill)) {

@@ -56,3 +56,7 @@ test.each([
   'Training is provided by the Marketing department',
   'See github.com/ada or write to python@example.net',
 ])('finds none in "%s"', (text) => expect(findSkills(text)).toEqual([]));
+
+test.each(['accessibility', 'Web accessibility', 'WCAG'])('%j is the skill Accessibility', (spelling) => {
+  expect(canonicalSkill(spelling)).toBe('Accessibility');
+});

@@ -168,7 +168,7 @@ JMeter
 WordPress
 Drupal
 Magento
-Web accessibility | WCAG | a11y
+Accessibility?? | Web accessibility | WCAG | a11y
 Performance optimisation | Performance tuning
 Regular expressions | Regex
 SDLC | Software development life cycle
