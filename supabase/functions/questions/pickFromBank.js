@@ -1,5 +1,5 @@
 import { fold } from '../_shared/rules/fold.js';
-import { areasFor } from './areasFor.js';
+import { findAreas } from './areasFor.js';
 import { GENERAL_AREA } from './bank/index.js';
 import { dealQuestion, shuffled } from './dealQuestion.js';
 
@@ -29,18 +29,23 @@ function shortfall(counts, questions) {
   );
 }
 
+/** Returns the notice for a role that none of `areas` matches directly, or null. */
+function describeCoverage(areas) {
+  if (areas.some(({ isDirectMatch }) => isDirectMatch)) return null;
+  const substitute = areas.length
+    ? `questions from related work: ${inWords(areas.map(({ name }) => name))}`
+    : 'only general questions about work';
+  return `The built-in bank does not cover this role, so it offers ${substitute}.`;
+}
+
 /** Never fills a gap with another field's questions. `notice` says what is missing. */
 export function pickFromBank({ counts, exclude, ...role }) {
-  const suited = areasFor(role);
+  const suited = findAreas(role);
   const areas = suited.length ? suited : [{ ...GENERAL_AREA, weight: 1 }];
   const used = new Set(exclude.map(fold));
   const questions = Object.entries(counts).flatMap(([kind, count]) =>
     pickOfKind(areas, count, ({ type, prompt }) => type === kind && !used.has(fold(prompt))),
   );
-  const notes = [
-    !suited.length &&
-      'The built-in bank does not cover this role, so it offers only general questions about work.',
-    shortfall(counts, questions),
-  ];
+  const notes = [describeCoverage(suited), shortfall(counts, questions)];
   return { questions, notice: notes.filter(Boolean).join(' ') || null };
 }

@@ -1,4 +1,4 @@
-import { areasFor } from './areasFor.js';
+import { findAreas } from './areasFor.js';
 import { dealQuestion } from './dealQuestion.js';
 import { pickFromBank } from './pickFromBank.js';
 
@@ -12,6 +12,12 @@ test.each([
   ['Customer Care Agent', [], ['Customer service']],
   ['ELECTRICIAN', [], ['Electrical work', 'Site safety']],
   ['Account Executive', [], ['Sales']],
+  ['Key Accounts Manager', [], ['Sales']],
+  ['Accounts Assistant', [], ['Accounting', 'Spreadsheets']],
+  ['Hotel Housekeeper', ['Housekeeping'], []],
+  ['Pharmacist', ['Dispensing'], []],
+  ['Veterinary Nurse', [], []],
+  ['Driving Instructor', [], []],
   ['Business Developer', [], ['Sales']],
   ['Senior Accountant', [], ['Accounting', 'Spreadsheets']],
   ['Front-end Developer', [], ['JavaScript', 'Programming', 'Web interfaces']],
@@ -19,7 +25,7 @@ test.each([
   ['Specialist', ['Rust'], ['Programming']],
 ])('%s with %j gets questions on %j', (roleTitle, skills, names) => {
   expect(
-    areasFor({ roleTitle, skills })
+    findAreas({ roleTitle, skills })
       .map(({ name }) => name)
       .sort(),
   ).toEqual(names);
@@ -46,6 +52,11 @@ test('it says when it does not cover a role', () => {
   const { questions, notice } = pick('Beekeeper', { written: 1 });
   expect(questions).toHaveLength(1);
   expect(notice).toContain('does not cover this role');
+});
+
+test('it names the area when only the field of a skill matches', () => {
+  const { notice } = pick('Specialist', { written: 1 }, { skills: ['Rust'] });
+  expect(notice).toContain('questions from related work: Programming.');
 });
 
 test('the right options land in every place, and the key follows them', () => {

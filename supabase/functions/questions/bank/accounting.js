@@ -12,7 +12,6 @@ export const accounting = {
     'Xero',
     'Financial Reporting',
   ],
-  field: 'finance',
   questions: [
     choice(
       'A customer pays an invoice that is already in the books. Which entry records the payment?',

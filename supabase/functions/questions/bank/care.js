@@ -14,7 +14,6 @@ export const care = {
     'First Aid',
     'Nursing',
   ],
-  field: 'care',
   questions: [
     choice(
       'When must you wash with soap and water instead of using alcohol hand rub?',

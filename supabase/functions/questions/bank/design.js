@@ -12,7 +12,6 @@ export const design = {
     'Wireframing',
     'Usability Testing',
   ],
-  field: 'design',
   questions: [
     choice('Which research method shows how people would group a site’s content?', 'Card sorting', [
       'Eye tracking',

@@ -5,7 +5,6 @@ export const foodService = {
   titles:
     /\b(chef|cook|kitchen|catering|restaurant|waiter|waitress|barista|bartender|food|hospitality|baker)\b/,
   skills: ['Food Safety', 'Food Preparation', 'HACCP', 'Cooking', 'Catering', 'Menu Planning'],
-  field: 'hospitality',
   questions: [
     choice(
       'Where should raw chicken go in a fridge that also holds ready-to-eat food?',

@@ -6,7 +6,7 @@ export const frontend = {
   skills: [
     'HTML',
     'CSS',
-    'Web Accessibility',
+    'Accessibility',
     'Sass',
     'Tailwind CSS',
     'Responsive Design',

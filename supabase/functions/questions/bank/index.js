@@ -28,7 +28,8 @@ import { warehouse } from './warehouse.js';
 
 /**
  * Each area suits the job titles that `titles` matches and the roles that ask for one of its `skills`.
- * One with a `field` also stands for that field's other skills. Raise the version in writeQuestions.js after an edit.
+ * One with a `field` also stands for that field's other skills, so set it only where the questions suit every
+ * trade in the field. Raise the version in writeQuestions.js after an edit.
  */
 export const AREAS = [
   accounting,

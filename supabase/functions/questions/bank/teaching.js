@@ -4,7 +4,6 @@ export const teaching = {
   name: 'Teaching',
   titles: /\b(teach(er|ing)|tutor|lecturer|instructor|educator)\b/,
   skills: ['Teaching', 'Lesson Planning', 'Classroom Management', 'Curriculum Development', 'Tutoring'],
-  field: 'education',
   questions: [
     choice('Which of these is formative assessment?', 'A short quiz that shapes the next lesson', [
       'A final exam that sets the course grade',
