@@ -19,8 +19,8 @@ export function useFilling({ values, setValues }) {
   return {
     upload: useJobUpload((result) => take({ ...result, source: 'upload' })),
     // The title is the recruiter's own, so a draft leaves it alone.
-    drafting: useJobDraft(({ fields, engine }) =>
-      take({ fields: { ...fields, title: values.title }, engine, source: 'ai' }),
+    drafting: useJobDraft(({ fields, engine, notice }) =>
+      take({ fields: { ...fields, title: values.title }, engine, notice, source: 'ai' }),
     ),
     filled: values.filled,
     question: asked && {

@@ -5,7 +5,7 @@ const anyOf = (words) => words.trim().split(/\s+/).join('|');
 const TITLE_NOUNS = anyOf(`
   accountant actuary administrator advis[eo]r advocate agent aide ambassador analyst animator apprentice architect
   archivist artist assembler assistant associate attendant attorney auditor baker banker barber barista bartender
-  bookkeeper bricklayer broker builder butcher buyer caregiver carer caretaker carpenter cashier ceo cfo chef chemist
+  bdr bookkeeper bricklayer broker builder butcher buyer caregiver carer caretaker carpenter cashier ceo cfo chef chemist
   chief cleaner clerk coach concierge consultant contractor controller coo cook coordinator copywriter counsel
   counsell?or courier cto curator custodian dean dentist designer developer dietitian director dispatcher doctor
   driver economist editor educator engineer estimator executive fabricator facilitator fellow firefighter fitter
@@ -14,7 +14,7 @@ const TITLE_NOUNS = anyOf(`
   lecturer librarian machinist manager marketer master mechanic member merchandiser midwife nanny nurse officer operative
   operator owner packer painter paralegal paramedic partner pharmacist phlebotomist photographer picker pilot planner
   plumber porter postdoc practitioner preparator president principal producer professor programmer receptionist recruiter
-  registrar rep reporter representative researcher rn roofer salesperson scientist secretary server solicitor
+  registrar rep reporter representative researcher rn roofer salesperson scientist sdr secretary server solicitor
   specialist strategist stylist superintendent supervisor surgeon surveyor teacher teller tester therapist trainee
   trainer translator treasurer tutor underwriter veterinarian volunteer vp waiter waitress welder worker writer
   \\p{L}{2,}(?:ologist|ician) self[-\\s]employed

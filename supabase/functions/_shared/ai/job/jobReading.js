@@ -3,9 +3,10 @@ import { badReply } from '../failures.js';
 import { MOST_MODEL_CHARS, shortened } from '../prose.js';
 import { flag, list, oneOf, orNull, shape, text } from '../replySchema.js';
 import { JOB_LIMITS } from '../../rules/jobLimits.js';
+import { describeMissingCurrency } from './currencies.js';
 import { amountOf, NO_PAY } from './pay.js';
-import { postingFields, withinJobLimits } from './postingFields.js';
-import { postingLines } from './postingSections.js';
+import { extractPostingFields, withinJobLimits } from './postingFields.js';
+import { parsePostingLines } from './postingSections.js';
 import { titleIn } from './postingTitle.js';
 
 const LIST_SECTIONS = ['duties', 'required', 'preferred'];
@@ -38,9 +39,9 @@ function descriptionOf(lines, title) {
 }
 
 function builtIn(input) {
-  const lines = postingLines(input.lines);
+  const lines = parsePostingLines(input.lines);
   const title = titleIn(lines);
-  return postingFields({ title, description: descriptionOf(lines, title), lines });
+  return extractPostingFields({ title, description: descriptionOf(lines, title), lines });
 }
 
 const wholeText = ({ lines }) => lines.map((line) => line.text).join('\n');
@@ -98,7 +99,7 @@ export const jobReading = {
           title: title ?? '',
           location: location ?? '',
         }),
-        notice: null,
+        notice: describeMissingCurrency({ ...fields, ...payFields }),
       };
     },
   },

@@ -1,10 +1,11 @@
 import { JOB_LIMITS } from '../../rules/jobLimits.js';
 import { findSkills, skillField, uniqueSkills } from '../../rules/skills/index.js';
-import { levelsIn } from '../degrees.js';
+import { findEducationLevels } from '../degrees.js';
 import { sentencesOf, shortened, wordsOf } from '../prose.js';
-import { NO_PAY, payIn } from './pay.js';
+import { describeMissingCurrency } from './currencies.js';
+import { NO_PAY, findPay } from './pay.js';
 import { valuesLabelled } from './postingSections.js';
-import { isRemote, locationIn } from './workplace.js';
+import { isRemote, findLocation } from './workplace.js';
 
 export const ONLY_PREFERRED =
   /\b(preferred|desirable|desired|a plus|an? (asset|advantage|bonus)|advantageous|nice[- ]to[- ]have)\b/i;
@@ -26,7 +27,7 @@ function educationIn(lines) {
   return (
     clauses
       .filter((clause) => clause && !ONLY_PREFERRED.test(clause))
-      .flatMap((clause) => levelsIn(clause))[0] ?? null
+      .flatMap((clause) => findEducationLevels(clause))[0] ?? null
   );
 }
 
@@ -61,19 +62,27 @@ export const withinJobLimits = (fields) => ({
     .slice(0, JOB_LIMITS.maxSkills),
 });
 
-/** The Job Editor's fields from a posting's sectioned lines. What they do not give stays empty. */
-export function postingFields({ title, description, lines }) {
-  const pay = payIn(lines.map(({ text }) => text));
+/** Returns the Job Editor's `fields` and a `notice` from sectioned `lines`. An absent field stays empty. */
+export function extractPostingFields({ title, description, lines }) {
+  const location = findLocation(lines);
+  const pay = findPay(
+    lines.map(({ text }) => text),
+    location,
+  );
   const fields = {
     title,
     description,
     skills: skillsIn(title, lines),
-    location: locationIn(lines),
+    location,
     remote: isRemote(lines),
     educationLevel: educationIn(lines),
     ...(pay?.fields ?? NO_PAY),
   };
   const isCut = description.length > JOB_LIMITS.maxDescriptionChars;
-  const notices = [pay?.notice, isCut && 'The description was too long, so its end is left out.'];
+  const notices = [
+    pay?.notice,
+    describeMissingCurrency(fields),
+    isCut && 'The description was too long, so its end is left out.',
+  ];
   return { fields: withinJobLimits(fields), notice: notices.filter(Boolean).join(' ') || null };
 }

@@ -21,6 +21,12 @@ const HEADINGS = [
     /\b(description|summary|overview|purpose|background|th(e|is) (role|job|position|opportunity))\b/i,
   ],
 ];
+const HEADING_KEYWORD = new RegExp(
+  `(?:${HEADINGS.map(([, pattern]) => pattern.source).join('|')})\\w*`,
+  'gi',
+);
+const HEADING_QUALIFIER =
+  /\b(and|of|the|our|your|key|main|core|primary|principal|general|basic|minimum|additional|other|special|technical|personal|professional|job|role|position|company|employee|employer|employment|work|working|salary|pay|compensation|criteria|abilities|attributes|training|inclusion|process|instructions|demands|notice)\b/gi;
 const SITE_CONTROL =
   /^\W*(sign (in|up)|log ?in|apply( now| to job| for this (job|position))?|back( to .*)?|share( \d+| this.*)?|tweet|save( job)?|print|(job )?search( (by|for|jobs).*)?|clear|home|menu|(show|read|see|view) (more|all).*|follow us|skip to .*|create alert|send to (a )?friend|privacy( policy)?|terms of use|posted \d+\+? \w+ ago)\W*$|all rights reserved|\b(uses?|accept) (all )?cookies\b|^https?:\/\/\S+$/i;
 const PRINTED_AT = /^\d{1,2}\/\d{1,2}\/\d{2,4},? \d{1,2}:\d\d( [AP]M)?$/;
@@ -29,16 +35,33 @@ const FORM_LABEL =
 const SMALL_PRINT =
   /equal (employment )?opportunit|affirmative action|without regard to|not discriminate|reasonable accommodation|cover letter/i;
 
-function headingKind({ text, isBullet }) {
+/** Whether `text` has only heading words: "Key skills" does, "Advanced Excel skills" does not. */
+const isHeadingPhrase = (text) =>
+  !/\p{L}/u.test(text.replace(HEADING_KEYWORD, '').replace(HEADING_QUALIFIER, ''));
+
+/** Returns a line in the body style, which is the `style` with the most characters. */
+function findBodyLine(lines) {
+  const charCounts = new Map();
+  for (const { style, text } of lines) charCounts.set(style, (charCounts.get(style) ?? 0) + text.length);
+  const maxCount = Math.max(...charCounts.values());
+  return lines.findLast(({ style }) => charCounts.get(style) === maxCount);
+}
+
+/** Returns the section that a line opens, or undefined. `isBullet` is false where a PDF draws bullets as shapes. */
+function classifyHeading({ text, isBullet, style, size }, bodyLine) {
   const words = wordsOf(text);
   if (isBullet || words.length > LONGEST_HEADING_WORDS || /[.\t]$|:\s*\S|\t/.test(text)) return undefined;
   const smallWords = words.filter((word) => /^\p{Ll}{4}/u.test(word));
-  const looksLikeOne =
+  const hasHeadingStyle = style !== bodyLine.style && size >= bodyLine.size;
+  const isHeading =
     text.endsWith(':') ||
     isInCapitals(text) ||
     /^(what|who|why|how|about|nice)\b/i.test(text) ||
-    (smallWords.length <= 1 && !/^(experience|knowledge|skills|background) (with|in|of)\b/i.test(text));
-  return looksLikeOne ? HEADINGS.find(([, pattern]) => pattern.test(text))?.[0] : undefined;
+    isHeadingPhrase(text) ||
+    (hasHeadingStyle &&
+      smallWords.length <= 1 &&
+      !/^(experience|knowledge|skills|background) (with|in|of)\b/i.test(text));
+  return isHeading ? HEADINGS.find(([, pattern]) => pattern.test(text))?.[0] : undefined;
 }
 
 /** A row of short cells with a control among them is a menu, and a row of scraps is a line cut through by the page. */
@@ -55,15 +78,16 @@ function withoutSiteControls(text) {
     .join('\t');
 }
 
-/** A posting's lines without a web page's controls, each with its `section` and whether it `isHeading`. */
-export function postingLines(lines) {
+/** Returns `lines` without a web page's controls, each with its `section` and whether it `isHeading`. */
+export function parsePostingLines(lines) {
+  const bodyLine = findBodyLine(lines);
   let section = 'overview';
   let sectionSize = 0;
   return lines
     .map((line) => ({ ...line, text: withoutSiteControls(line.text) }))
     .filter(({ text }) => text)
     .map((line) => {
-      const kind = headingKind(line);
+      const kind = classifyHeading(line, bodyLine);
       // "Education" in smaller type under "Desirable" is still only desirable.
       const isSubheading = section === 'preferred' && kind === 'required' && line.size < sectionSize;
       if (kind && !isSubheading) [section, sectionSize] = [kind, line.size];

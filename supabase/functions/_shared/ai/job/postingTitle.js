@@ -10,8 +10,9 @@ const TITLE_LABELS = [
 ];
 const LOOSE_LABEL = /^(position|role|post|job|vacancy)$/i;
 const NAME_WORD = '\\p{Lu}[\\p{L}\\d+#/&-]*(?:\\.js)?';
-const ANNOUNCES =
-  '(?:(?:position|post|role) of|(?:seeks?|seeking|hiring|recruiting|looking for|searching for|to (?:hire|appoint|recruit)|(?:applications|applicants|candidates|opening) for) (?:an?|the|our)|join (?:us|our team) as an?)';
+// "You will be recruiting a Sales Manager" is a duty, not an announcement.
+const NOT_IN_DUTY = "(?<!\\b[Yy]ou(?:['’]ll| will)\\b[^.,]{0,40})";
+const ANNOUNCES = `(?:(?:position|post|role) of|${NOT_IN_DUTY}(?:seeks?|seeking|hiring|recruiting|looking for|searching for|to (?:hire|appoint|recruit)|(?:applications|applicants|candidates|opening) for) (?:an?|the|our)|join (?:us|our team) as an?)`;
 const ANNOUNCED = new RegExp(
   `\\b${ANNOUNCES}(?: [\\p{Ll}\\d-]+,?){0,5}? (${NAME_WORD}(?: (?:of |and |& )?${NAME_WORD}){0,6})`,
   'gu',

@@ -1,3 +1,4 @@
+import { isKnownCity } from '../cities.js';
 import { placesIn } from '../places.js';
 import { valuesLabelled } from './postingSections.js';
 
@@ -14,6 +15,9 @@ const WAY_OF_WORKING =
 const REMOTE =
   /\b(fully|100%|entirely) remote|\bremote[- ](first|friendly|role|position|job|opportunity|work(ing)?|ok|eligible|within|in|from)\b|\b(work(ing)?|performed|done) (remotely|from (home|anywhere))|\b(is|be|or) remote\b(?! [a-z]+(s|ing)\b)|\bhome[- ]based\b|(^|[:(|,/·\t–-] ?)remote\s*($|[:)|,./·(\t–-])/i;
 const NOT_FULLY = /\b(no|not|cannot|isn['’]t|hybrid|occasional(ly)?|partial(ly)?|partly|some|days?)\b/i;
+const TIME_LIMIT =
+  /\b((mon|tues|wednes|thurs|fri)days|(on|every) \w{3,6}day(?! ?(to|through|[-–]))|(once|twice) a (week|month)|up to \S+ (weeks?|months?)|(weeks?|months?) (a|per|each|every|of the) year)\b/i;
+const PLACE_OF_FOUNDING = /\b(founded|established|started|launched) (in \d{4} )?in $/i;
 
 const REMOTE_LABEL =
   /^(remote( work)?( eligible| eligibility| option)?|work(place)? (type|arrangement|model|mode))\??$/i;
@@ -22,8 +26,12 @@ const BESIDE_WAY_OF_WORKING = new RegExp(
   'mu',
 );
 
-const offersRemoteWork = (sentence) =>
-  REMOTE.test(sentence) && !(/(fully|100%) remote/i.test(sentence) ? /\bnot\b/i : NOT_FULLY).test(sentence);
+export const mentionsRemoteWork = (text) => REMOTE.test(text);
+
+function offersRemoteWork(sentence) {
+  if (/(fully|100%) remote/i.test(sentence)) return !/\bnot\b/i.test(sentence);
+  return mentionsRemoteWork(sentence) && !NOT_FULLY.test(sentence) && !TIME_LIMIT.test(sentence);
+}
 
 export function isRemote(lines) {
   const answer = valuesLabelled(lines, REMOTE_LABEL).find((value) =>
@@ -33,9 +41,20 @@ export function isRemote(lines) {
   return lines.some(({ text }) => text.split(/[.;] /).some(offersRemoteWork));
 }
 
-export function locationIn(lines) {
+/** Returns a city that fills a line or a cell, as in "Berlin · Full-time", or undefined. */
+const findStandaloneCity = (lines) =>
+  lines
+    .filter(({ section }) => section !== 'aside')
+    .flatMap(({ text }) => text.split(/\t| [·|•–—-] /))
+    .map((cell) => cell.replace(WAY_OF_WORKING, '').trim())
+    .find(isKnownCity);
+
+/** Returns the job's location in `lines`, or an empty string. */
+export function findLocation(lines) {
   const text = lines.map((line) => line.text).join('\n');
-  const places = placesIn(text).map(([place]) => place);
+  const places = placesIn(text)
+    .filter(({ index }) => !PLACE_OF_FOUNDING.test(text.slice(Math.max(0, index - 30), index)))
+    .map(([place]) => place);
   const labelled = valuesLabelled(lines, PLACE_LABEL)
     .map((value) => value.slice(0, LONGEST_VALUE_CHARS))
     .map(
@@ -45,6 +64,9 @@ export function locationIn(lines) {
     )
     .find((value) => /^\p{Lu}.*\p{Ll}/u.test(value) && value.length <= 60);
   const town =
-    labelled ?? BESIDE_WAY_OF_WORKING.exec(text)?.[1] ?? BASED_IN.exec(text)?.slice(1).find(Boolean);
+    labelled ??
+    BESIDE_WAY_OF_WORKING.exec(text)?.[1] ??
+    findStandaloneCity(lines) ??
+    BASED_IN.exec(text)?.slice(1).find(Boolean);
   return town ? (places.find((place) => place.startsWith(`${town},`)) ?? town) : (places[0] ?? '');
 }

@@ -1,5 +1,5 @@
 import { blocksOf } from './pdfColumns.js';
-import { paragraphsOf } from './pdfParagraphs.js';
+import { buildParagraphs } from './pdfParagraphs.js';
 import { rowsOfPages } from './pdfRows.js';
 
 /**
@@ -8,7 +8,7 @@ import { rowsOfPages } from './pdfRows.js';
  */
 export function linesOfPages(pages) {
   const blocks = rowsOfPages(pages).flatMap((rows) => blocksOf(rows));
-  const main = paragraphsOf(blocks.filter(({ isSidebar }) => !isSidebar));
-  const sidebar = paragraphsOf(blocks.filter(({ isSidebar }) => isSidebar));
+  const main = buildParagraphs(blocks.filter(({ isSidebar }) => !isSidebar));
+  const sidebar = buildParagraphs(blocks.filter(({ isSidebar }) => isSidebar));
   return [...main, ...sidebar.map((line, place) => (place ? line : { ...line, startsColumn: true }))];
 }

@@ -78,3 +78,13 @@ test.each([
   ['R & D', 'R & D'],
   ['\ue001 zero\u200bwidth\u00a0space \ud800', 'zerowidth space'],
 ])('%j reads as %j', (painted, text) => expect(plainText(painted)).toBe(text));
+
+test('an open date range does not absorb a location below it', () => {
+  const [firstLine] = read(['Jan 2019 -    Auditor, Oak Bank', 'Leeds         Audited shops.']);
+  expect(firstLine).toBe('Jan 2019 -\tAuditor, Oak Bank');
+});
+
+test('the items of a list with drawn bullets are marked as indented', () => {
+  const page = pageOf(['Spark Electrical Ltd', '    Rewires', '    Fault finding', 'Hall and Sons']);
+  expect(linesOfPages([page]).map(({ isIndented }) => isIndented)).toEqual([false, true, true, false]);
+});

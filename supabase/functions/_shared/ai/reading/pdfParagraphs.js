@@ -1,9 +1,12 @@
+import { startsWithRangeEnd } from '../resume/dateRanges.js';
 import { plainText, startsWithBullet } from './plainText.js';
 import { isMainHeading } from './headings.js';
 import { rowText } from './pdfRows.js';
 
 const WIDEST_LINE_GAP_EMS = 2.8;
 const ALIGNED_POINTS = 2;
+const MIN_INDENT_EMS = 0.8;
+const MAX_INDENT_EMS = 4;
 const LEFT_HANGING = /([,&/(]|\p{L}-|\b(and|or|of|the|an?|to|in|for|with|by|at|on|from|as|including))$/u;
 const ENDS_A_SENTENCE = /[.!?:)]["”)]?$/;
 const LABELLED = /^\p{Lu}[\p{L} /&'’-]{1,35}:(\s|$)/u;
@@ -59,12 +62,12 @@ function withoutSideNotes(row, entry, paragraph) {
   return [body];
 }
 
-/** A date or side heading that wraps in its narrow cell is made whole, and leaves the row below. */
-function withoutWrappedCell(row, entry) {
+/** Moves the wrapped end of a date or side heading from `row` into its cell of `entry`, and returns the other cells. */
+function mergeWrappedCell(row, entry) {
   if (!entry || entry.cells.length < 2) return row;
   const completes = (above, cell) =>
     isUnder(cell, above) &&
-    (OPEN_DATE_RANGE.test(above.text.slice(-12)) ||
+    ((OPEN_DATE_RANGE.test(above.text.slice(-12)) && startsWithRangeEnd(cell.text)) ||
       (above === entry.cells[0] && row.length > 1 && isMainHeading(`${above.text} ${cell.text}`)));
   return row.filter((cell) => {
     const place = entry.cells.findIndex((above) => completes(above, cell));
@@ -80,15 +83,26 @@ function marginOf(rows) {
   return ofText > reach(rows) * 0.8 ? ofText : reach(rows);
 }
 
-/** Joins the rows of these blocks into paragraphs. */
-export function paragraphsOf(blocks) {
+/** Whether `row` is indented under the `previous` paragraph, which is the only sign of a list with drawn bullets. */
+function isIndentedUnder(previous, row) {
+  const [{ left, size }] = row;
+  if (!previous || row.length > 1 || isMainHeading(previous.first.text)) return false;
+  if (Math.abs(left - previous.first.left) < ALIGNED_POINTS) return previous.isIndented;
+  return previous.cells.some((cell) => {
+    const indentEms = (left - cell.left) / size;
+    return indentEms >= MIN_INDENT_EMS && indentEms <= MAX_INDENT_EMS;
+  });
+}
+
+/** Joins the rows of `blocks` into paragraphs. */
+export function buildParagraphs(blocks) {
   const paragraphs = [];
   let entry;
   for (const { rows } of blocks) {
     const margin = marginOf(rows);
     for (const wholeRow of rows) {
       const open = paragraphs.at(-1);
-      const row = withoutSideNotes(withoutWrappedCell(wholeRow, entry), entry, open);
+      const row = withoutSideNotes(mergeWrappedCell(wholeRow, entry), entry, open);
       if (!row.length) continue;
       const last = row.at(-1);
       if (open && row.length === 1 && continues(open, last, margin)) {
@@ -96,17 +110,26 @@ export function paragraphsOf(blocks) {
         open.last = last;
       } else {
         const [{ text, size, font }] = row;
-        paragraphs.push({ cells: [...row], first: last, last, size, font, isBullet: startsWithBullet(text) });
+        paragraphs.push({
+          cells: [...row],
+          first: last,
+          last,
+          size,
+          font,
+          isBullet: startsWithBullet(text),
+          isIndented: isIndentedUnder(open, row),
+        });
         if (!startsWithBullet(text)) entry = paragraphs.at(-1);
       }
     }
   }
   return paragraphs
-    .map(({ cells, size, font, isBullet }) => ({
+    .map(({ cells, size, font, isBullet, isIndented }) => ({
       text: plainText(rowText(cells)),
       size: Math.round(size * 2) / 2,
       style: `${font.replace(/^g_d\d+_/, '')} ${size.toFixed(1)}`,
       isBullet,
+      isIndented,
     }))
     .filter(({ text }) => /[\p{L}\d]/u.test(text));
 }

@@ -8,6 +8,7 @@ const MOST_LINES = 100 * MAX_DOCUMENT_PAGES;
 /**
  * A PDF's or DOCX's `lines`: paragraphs in reading order, each `{ text, size, style, isBullet, startsColumn? }`.
  * Cells that share a row are joined by tabs, and `style` is equal for lines that look alike.
+ * A PDF's lines also have `isIndented`.
  */
 export async function readDocument(bytes) {
   const {

@@ -22,14 +22,18 @@ const YEAR = '(?:19[5-9]\\d|20\\d\\d)';
 const MONTH_NUMBER = '(?:1[0-2]|0?[1-9])';
 const DATE = `(?:(?:\\d{1,2}(?:st|nd|rd|th)? )?${MONTH}(?: \\d{1,2},)?(?:[ ,/-]*(?:de )?${YEAR}| ?['’ -]\\d\\d)|\\d{1,2}[./]\\d{1,2}[./]${YEAR}|${MONTH_NUMBER} ?[./-] ?${YEAR}|${MONTH_NUMBER}/\\d\\d|${YEAR}[./-](?:1[0-2]|0[1-9])(?:-\\d\\d)?|${YEAR})(?!\\d)`;
 const ONGOING =
-  "present|currently|current|now|today|date|ongoing|heute|aktuell|présent|aujourd['’]hui|actualidad|presente|heden";
+  "present|currently|current|now|today|date|ongoing|onwards?|heute|aktuell|présent|aujourd['’]hui|actualidad|presente|heden";
 const UNTIL = '\\s*(?:[-–—~→]+|to|until|till|through|bis|à|a)\\s*(?:(?:till|to) )?';
 const RANGE = new RegExp(
-  `(?<![\\p{L}\\d$£€])(?:(?<from>${DATE}|${MONTH})(?:${UNTIL}|\\s+(?=${ONGOING}))(?<to>${DATE}|${ONGOING}|\\d\\d)|(?:since|seit|depuis|desde) (?<since>${DATE}))(?![\\p{L}\\d%])`,
+  `(?<![\\p{L}\\d$£€])(?:(?<from>${DATE}|${MONTH})(?:${UNTIL}|\\s+(?=${ONGOING}))(?<to>${DATE}|${ONGOING}|\\d\\d)|(?:since|seit|depuis|desde) (?<since>${DATE})|(?<open>${DATE}) ?[-–—](?= ?(?:$|[\t)|])))(?![\\p{L}\\d%])`,
   'iu',
 );
 const SINGLE = new RegExp(`(?<![\\p{L}\\d$£€])${DATE}(?![\\p{L}%+])`, 'iu');
+const RANGE_END = new RegExp(`^(?:(?:till|to) )?(?:${DATE}|${MONTH}|${ONGOING})(?!\\p{L})`, 'iu');
 const MID_YEAR = 6;
+
+/** Whether `text` starts with a date, a month or a word such as "present". */
+export const startsWithRangeEnd = (text) => RANGE_END.test(text);
 
 /** "2024-03" as months since the year 0, the unit of every span here. */
 export const monthNumber = (isoMonth) => Number(isoMonth.slice(0, 4)) * 12 + Number(isoMonth.slice(5, 7)) - 1;
@@ -59,10 +63,12 @@ function spanOf(from, to, now) {
   return { start, end: Math.min(Math.max(end, start + 1), now + 1), isOngoing };
 }
 
-/** The first span of dates in a line, as `{ start, end, isOngoing, text }` with `end` the month after its last. */
-export function dateRangeIn(line, now) {
+/** Returns the first date range in `line` as `{ start, end, isOngoing, text }`, or null. `end` is exclusive. */
+export function findDateRange(line, now) {
   const match = /\d\d/.test(line) && RANGE.exec(line);
-  const span = match && spanOf(match.groups.from ?? match.groups.since, match.groups.to ?? '', now);
+  if (!match) return null;
+  const { from, since, open, to = '' } = match.groups;
+  const span = spanOf(from ?? since ?? open, to, now);
   return span ? { ...span, text: match[0] } : null;
 }
 

@@ -63,15 +63,16 @@ function strengthsOf({ statements, roles, education, certifications }) {
   ];
 }
 
-function timeUnaccountedFor({ roles, now }) {
+/** Describes the latest long period that neither `roles` nor `breakDates` cover, or returns null. */
+function describeUnexplainedGap({ roles, breakDates, now }) {
   if (roles.some(({ dates }) => !dates)) return null;
-  const spans = mergedSpans(roles.map(({ dates }) => dates));
-  const place = spans.findLastIndex(
-    ({ end }, at) => (spans[at + 1]?.start ?? now) - end >= NOTABLE_BREAK_MONTHS,
+  const spans = mergedSpans([...roles.map(({ dates }) => dates), ...breakDates]);
+  const gapIndex = spans.findLastIndex(
+    ({ end }, index) => (spans[index + 1]?.start ?? now) - end >= NOTABLE_BREAK_MONTHS,
   );
-  if (place < 0) return null;
-  const from = monthInWords(spans[place].end - 1);
-  const next = spans[place + 1];
+  if (gapIndex < 0) return null;
+  const from = monthInWords(spans[gapIndex].end - 1);
+  const next = spans[gapIndex + 1];
   return `No role is listed ${next ? `between ${from} and ${monthInWords(next.start)}` : `after ${from}`}.`;
 }
 
@@ -94,7 +95,7 @@ function gapsOf(resume) {
       `The headline says ${quoted(resume.headline)}, but the latest role is ${quoted(roles[0].title)}.`,
     undated.length > 0 &&
       `No dates are given for ${listed(undated.slice(0, 3).map((role) => quoted(roleInWords(role))))}.`,
-    timeUnaccountedFor(resume),
+    describeUnexplainedGap(resume),
     roles.length > 0 &&
       statements.length < 4 &&
       `The work itself is ${statements.length ? `described in only ${counted(statements.length, 'line')}` : 'not described'}.`,

@@ -1,4 +1,4 @@
-import { skillField } from '../../rules/skills/index.js';
+import { isCredential, skillField } from '../../rules/skills/index.js';
 import { quoted } from '../prose.js';
 import { roleInWords } from './roles.js';
 import { isShownIn, resultsAmong } from './statements.js';
@@ -62,14 +62,14 @@ function aboutMove([latest, earlier]) {
   ];
 }
 
-function aboutSkills({ skills, listedSkills, statements }) {
+function askAboutSkills({ skills, listedSkills, statements }) {
   const isBare = (skill) => listedSkills.includes(skill) && !isShownIn(statements, skill);
   const weight = (skill) => 2 * [null, 'general', 'languages'].includes(skillField(skill)) - isBare(skill);
   const probe = (skill) =>
     SKILL_PROBES.find(([fields]) => fields.test(skillField(skill)))?.[1] ??
     'When did it last make a difference to your work, and how?';
   return askEach(
-    skills.toSorted((a, b) => weight(a) - weight(b)),
+    skills.filter((skill) => !isCredential(skill)).sort((a, b) => weight(a) - weight(b)),
     [
       (skill) => `Your resume names ${skill}${isBare(skill) ? ' without an example' : ''}. ${probe(skill)}`,
       (skill) => `What is the most demanding work that has called on ${skill}, and what did it teach you?`,
@@ -111,7 +111,7 @@ export function interviewQuestionsFor(resume) {
     leading.map(
       (line) => `You write ${line}. Tell us about one of those people who was struggling, and what you did.`,
     ),
-    aboutSkills(resume),
+    askAboutSkills(resume),
     shared.map((line) => `In ${line}, which part was yours alone, and which decisions did you make?`),
     askEach(quotes(take(resume.statements, ABOUT_A_TASK.length)), ABOUT_A_TASK),
     project.map((line) => `You mention ${line}. What problem were you solving, and for whom?`),

@@ -1,16 +1,17 @@
 import { findSkills, uniqueSkills } from '../../rules/skills/index.js';
-import { AppError } from '../../rules/appError.js';
-import { byLevel, levelsIn } from '../degrees.js';
 import { namesAJob, withoutShouting } from '../jobTitles.js';
 import { placesIn } from '../places.js';
 import { MOST_MODEL_CHARS, shortened, wordsOf } from '../prose.js';
+import { removeCareerBreaks } from './careerBreaks.js';
 import { mergedSpans, monthNumber } from './dateRanges.js';
+import { findHighestEducation } from './education.js';
 import { listedSkillsIn } from './listedSkills.js';
-import { EMAIL, hasPhone, isAboutWork, withoutPersonalDetails } from './personalDetails.js';
+import { EMAIL, hasPhone, isAboutWork, removePersonalDetails } from './personalDetails.js';
+import { requireResume } from './requireResume.js';
 import { rolesIn } from './roles.js';
 import { withoutScreenerNotes } from './screenerNotes.js';
 import { withSections } from './sections.js';
-import { statementsIn } from './statements.js';
+import { findStatements } from './statements.js';
 
 const MOST_SKILLS = 100;
 const MOST_YEARS = 60;
@@ -21,8 +22,6 @@ const STATED_YEARS = new RegExp(
   `\\b(\\d{1,2}|${COUNT_WORDS.join('|')})\\+? (?:years?['’]?|yrs|jahren?) (?:of|in|as|experience|erfahrung|berufs)`,
   'i',
 );
-const UNFINISHED =
-  /\b(expected|anticipated|in progress|candidate|incomplete|not completed|pursuing|coursework towards?)\b/i;
 
 const textOf = (lines) => lines.map(({ text }) => text).join('\n');
 const within = (lines, ...sections) => lines.filter(({ section }) => sections.includes(section));
@@ -37,23 +36,6 @@ function yearsOfWork(roles, lines) {
   return stated ? Math.min(COUNT_WORDS.indexOf(stated) + 1 || Number(stated), MOST_YEARS) : null;
 }
 
-/** The highest finished qualification, as `{ level, text }`, or null. */
-function highestEducation(lines, roles, now) {
-  const headed = within(lines, 'education');
-  const captions = new Set(roles.flatMap((role) => role.captions));
-  const searched = headed.length
-    ? headed
-    : lines.filter((line) => !captions.has(line) && !(line.isBullet && line.section === 'experience'));
-  const isUnfinished = (text) => {
-    const lastYear = Math.max(...(text.match(/\b20\d\d\b/g) ?? []));
-    return lastYear * 12 > now || (UNFINISHED.test(text) && !(lastYear > 0 && (lastYear + 1) * 12 <= now));
-  };
-  const found = searched
-    .filter(({ text }) => !isUnfinished(text))
-    .flatMap(({ text }) => levelsIn(text, headed.length > 0 || undefined).map((level) => ({ level, text })));
-  return found.sort((a, b) => byLevel(b.level, a.level))[0] ?? null;
-}
-
 function headlineOf(lines, roles) {
   const stated = within(lines, 'header')
     .flatMap(({ text }) => text.split(/\t| [|·•] /))
@@ -61,29 +43,13 @@ function headlineOf(lines, roles) {
   return shortened(withoutShouting(stated ?? roles[0]?.title ?? ''), LONGEST_HEADLINE_CHARS);
 }
 
-function requireResume({ roles, education, skills, hasEmail, sections }) {
-  const signs = [
-    roles.length,
-    education,
-    skills.length > 1,
-    hasEmail,
-    ...['experience', 'education', 'skills'].map((kind) => sections.has(kind)),
-  ];
-  if (signs.filter(Boolean).length < 2 || !(roles.length || education || skills.length)) {
-    throw new AppError(
-      'not_a_resume',
-      'This does not read like a resume: it shows no work history, education or skills.',
-      422,
-    );
-  }
-}
-
-/** What a resume says, from its lines. `today` is a month such as "2024-03", which closes "to present". */
+/** Parses a resume from its `lines`. `today` is a month such as "2024-03", which closes "to present". */
 export function parseResume({ lines: written, today, ownerName }) {
   const now = monthNumber(today);
   const unswayed = written.map((line) => ({ ...line, text: withoutScreenerNotes(line.text) }));
   const all = withSections(unswayed.filter(({ text }) => /[\p{L}\d]/u.test(text)));
-  const lines = withoutPersonalDetails(all, ownerName ? [ownerName] : []);
+  const redacted = removePersonalDetails(all, ownerName ? [ownerName] : []);
+  const { lines, breakDates } = removeCareerBreaks(redacted, now);
   const latestFirst = (a, b) => (b.dates?.end ?? 0) - (a.dates?.end ?? 0);
   const roles = rolesIn(lines, now).sort(latestFirst);
   const listedSkills = listedSkillsIn(lines);
@@ -103,14 +69,15 @@ export function parseResume({ lines: written, today, ownerName }) {
     hasEmail: textOf(all).search(EMAIL) >= 0,
     hasPhone: hasPhone(textOf(all)),
     roles,
+    breakDates,
     experienceYears: yearsOfWork(roles, lines),
-    education: highestEducation(lines, roles, now),
+    education: findHighestEducation(lines, roles, now),
     certifications: within(lines, 'certifications').map(({ text }) => text),
-    statements: statementsIn(lines, roles),
+    statements: findStatements(lines, roles),
     listedSkills: listedSkills.slice(0, MOST_SKILLS),
     skills: uniqueSkills([...listedSkills, ...findSkills(claims.join('\n'))]).slice(0, MOST_SKILLS),
   };
-  requireResume(resume);
+  requireResume(resume, all);
   return resume;
 }
 

@@ -1,5 +1,5 @@
 import { asRead, resumeLines } from '../../../../../dev/testing/documents.js';
-import { dateRangeIn, monthNumber } from './dateRanges.js';
+import { findDateRange, monthNumber } from './dateRanges.js';
 import { factsOf, parseResume } from './parseResume.js';
 
 const today = '2026-06';
@@ -19,8 +19,10 @@ test.each([
   '2020–22',
   'July 2024 - Present',
   'since 07/2024',
+  'July 2024 onwards',
+  'July 2024 –',
 ])('"%s" is 24 months', (text) => {
-  const { start, end } = dateRangeIn(text, monthNumber(today));
+  const { start, end } = findDateRange(text, monthNumber(today));
   expect(end - start).toBe(24);
 });
 
@@ -52,11 +54,21 @@ test.each([
   ['M.S. in Biology', 'master'],
   ['Quincy High School, Quincy, MA', 'secondary'],
   ['High school diploma', 'secondary'],
+  ['High School Equivalency Diploma', 'secondary'],
+  ['Computer Science, MS', 'master'],
+  ['Wentworth Institute of Technology, MA', null],
   ['Associate of Applied Science', 'diploma'],
   ['PhD in Physics (expected 2028)', null],
   ['Certified Scrum Master, MS Office', null],
 ])('"%s" is the level %s', (line, level) => {
   expect(factsOf(withHeader('Skills', 'SQL', 'Education', line)).educationLevel).toBe(level);
+});
+
+test.each([
+  [['MSc Nursing', 'Oak University, expected May 2028', 'BSc Nursing', 'Elm University, 2016']],
+  [['Elm University, 2016', 'BSc Nursing', 'Oak University, expected May 2028', 'MSc Nursing']],
+])('a degree that an adjacent line dates in the future is not held: %j', (lines) => {
+  expect(withHeader('Education', ...lines).education.level).toBe('bachelor');
 });
 
 test('what stands under a skills heading counts even when unknown, without its labels and levels', () => {
@@ -115,4 +127,38 @@ test('a document that is no resume is refused, not scored', () => {
   expect(() => parse(['Lemon cake', 'Beat the eggs with the sugar.', 'Bake for 40 minutes.'])).toThrow(
     'does not read like a resume',
   );
+});
+
+test('a job description is refused', () => {
+  const posting = [
+    'Staff Nurse',
+    'What you will do',
+    'Wound care and triage',
+    'Qualifications',
+    'BSN required',
+  ];
+  expect(() => parse(posting)).toThrow('reads like a job description');
+});
+
+test('an undated resume that has a posting’s heading is accepted', () => {
+  const resume = withHeader(
+    'Experience',
+    'Staff Nurse, York Hospital',
+    'About the role',
+    '• Gave wound care',
+  );
+  expect(resume.roles).toHaveLength(1);
+});
+
+test.each([
+  ['Ruby Swift', ['Ruby', 'Swift', 'PostgreSQL']],
+  ['Ruby Chen', ['Ruby', 'Ruby on Rails', 'Git']],
+])('the name %s does not change the skills %j', (name, skills) => {
+  const expected = forRanking(parse(resumeLines({ skills })));
+  expect(forRanking(parse(resumeLines({ name, skills }), name))).toEqual(expected);
+});
+
+test('assigning a clinical score is not an instruction to a screener', () => {
+  const line = 'Assign a Braden score to each patient';
+  expect(withHeader('Experience', 'Nurse, York Hospital, 2019 - 2021', `• ${line}`).text).toContain(line);
 });

@@ -1,4 +1,4 @@
-import { findSkills } from '../../rules/skills/index.js';
+import { findSkills, skillField } from '../../rules/skills/index.js';
 import { namesAJob } from '../jobTitles.js';
 import { wordsOf } from '../prose.js';
 
@@ -54,29 +54,37 @@ const withoutContactDetails = (text) =>
     .replace(/^[\s|·•,]+/, '')
     .trim();
 
-// A lone first name goes only where it is plainly a person, so that Ruby keeps her Ruby skill.
-function namePattern(name) {
+/** Returns a pattern for `name`. One part of it matches only where it refers to a person, as it can be a skill. */
+function buildNamePattern(name) {
   const parts = (name.match(/[\p{L}\p{M}]+/gu) ?? []).filter((part) => part.length > 1);
   if (!parts.length) return /$^/g;
   const part = `(?:${parts.join('|')})`;
   const whole = `${part}(?:[ ,'’-]{1,2}(?:\\p{L}\\.? )?${part})+`;
-  const alone = `(?:mr|ms|mrs|dr)\\.? ${part}|${part}(?=['’]s| (?:is|has|was|brings)\\b|, \\p{L}\\.)|(?<=\\b(?:I am|I['’]m|name is) )${part}`;
+  const alone = `(?:mr|ms|mrs|dr)\\.? ${part}|${part}(?=['’]s| (?:is|has|was|brings)\\b|, ${parts[0][0]}\\.)|(?<=\\b(?:I am|I['’]m|name is) )${part}`;
   return new RegExp(`(?<!\\p{L})(?:${whole}|${alone})(?!\\p{L})`, 'giu');
 }
 
-/** The lines that may be scored: no name, contact details, address or age. */
-export function withoutPersonalDetails(lines, otherNames = []) {
+/** Whether `match`, which has the form "Surname, First name", is two items of a list of skills in `line`. */
+function isSkillList(match, line) {
+  const items = match.split(',');
+  return items.length > 1 && (line.section === 'skills' ? items.some(skillField) : items.every(skillField));
+}
+
+/** Returns `lines` without the person's name, `otherNames`, contact details, address or age. */
+export function removePersonalDetails(lines, otherNames = []) {
   const { name, nameLines } = nameLinesIn(lines);
-  const patterns = [name, ...otherNames].map(namePattern);
-  const scrubbed = (line) => {
+  const patterns = [name, ...otherNames].map(buildNamePattern);
+  const redactLine = (line) => {
     const text = nameLines.includes(line)
       ? line.text.slice(firstCell(line).length).replace(/^\W+/, '')
       : line.text;
-    return patterns.reduce((rest, pattern) => rest.replace(pattern, ''), withoutContactDetails(text)).trim();
+    const removeName = (rest, pattern) =>
+      rest.replace(pattern, (match) => (isSkillList(match, line) ? match : ''));
+    return patterns.reduce(removeName, withoutContactDetails(text)).trim();
   };
   return lines
     .filter(({ section }) => !PRIVATE_SECTIONS.has(section))
-    .map((line) => ({ ...line, text: scrubbed(line) }))
+    .map((line) => ({ ...line, text: redactLine(line) }))
     .filter(({ text }) => /[\p{L}\d]/u.test(text));
 }
 

@@ -62,3 +62,18 @@ test('any part of a resume, in any order, gives a full result or a named refusal
   });
   fc.assert(property, { seed: 6, numRuns: 300 });
 });
+
+test('no question treats a licence as a practised skill', () => {
+  const { questions } = insightsOn([...resumeLines(), 'Driving licence']);
+  expect(questions.join()).not.toContain('Driving licence');
+});
+
+test('a line that starts with an unlisted verb is not quoted as verbless', () => {
+  const lines = [
+    'Ada Byron',
+    'Experience',
+    'Nurse, York Hospital, 2019 - 2021',
+    '• Intubate trauma patients',
+  ];
+  expect(feedbackOn(lines).suggestions.join()).not.toContain('Start with a verb');
+});

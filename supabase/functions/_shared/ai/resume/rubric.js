@@ -12,6 +12,9 @@ const WANTED_SKILLS = 6;
 const FEWEST_DIFFERENT_WORDS = 110;
 const MOST_WORDS = 1100;
 const LONGEST_EASY_LINE_WORDS = 34;
+// No list of verbs is complete, so a line is quoted as verbless only when its first word cannot be a verb.
+const NOUN_OPENER =
+  /^(\P{L}|(an?|the|my|our|this|all|various|daily|weekly|monthly|first)\s|\p{L}+(tion|sion|ment|ance|ence|ity|ory|ical|ship)s?\b|\S+ of )/iu;
 const CLICHE =
   /\b(hard[- ]?work(er|ing)|team player|go-getter|self[- ](starter|motivated)|results[- ](driven|oriented)|synerg\w+|various|etc)\b/i;
 
@@ -114,7 +117,7 @@ function figures({ statements, roles }) {
   };
 }
 
-function openers({ statements, text }) {
+function scoreOpeners({ statements, text }) {
   const timesUsed = (words) => text.match(words)?.length ?? 0;
   const isEnglish =
     timesUsed(/\b(and|the|of|for|to)\b/g) >= timesUsed(/\b(und|von|der|et|des|pour|y|para|los|het|voor)\b/g);
@@ -125,7 +128,7 @@ function openers({ statements, text }) {
     3,
   );
   const [weak, ...otherWeak] = statements.filter(({ weakOpener }) => weakOpener);
-  const verbless = statements.find((line) => !line.opensWithAction);
+  const verbless = statements.find((line) => !line.opensWithAction && NOUN_OPENER.test(line.text));
   const earned = statements.length && strong.length / statements.length / WANTED_SHARE_WITH_VERBS;
   const others = otherWeak.length ? `, here and in ${counted(otherWeak.length, 'other line')}` : '';
   return {
@@ -213,7 +216,7 @@ export const RUBRIC = [
   { judge: figures, points: 25, flaw: 'light on results' },
   { judge: dates, points: 14, flaw: 'hard to place in time' },
   { judge: sections, points: 14, flaw: 'a section short' },
-  { judge: openers, points: 13, flaw: 'too modest' },
+  { judge: scoreOpeners, points: 13, flaw: 'too modest' },
   { judge: length, points: 12 },
   { judge: skills, points: 8, flaw: 'light on skills' },
   { judge: readability, points: 8, flaw: 'in need of an edit' },
