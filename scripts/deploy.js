@@ -62,12 +62,22 @@ async function pushConfigAndSecret({ ref, workerSecret }) {
   }
 }
 
+// Without Docker the CLI bundles functions on the server, whose 5 MB limit face-check exceeds.
+async function assertDockerIsRunning() {
+  try {
+    await run('docker', ['info'], { stdio: 'ignore' });
+  } catch {
+    throw new Error('"docker info" failed. Start Docker: the Supabase CLI needs it to bundle the functions.');
+  }
+}
+
 await asCommand(async () => {
   const project = linkedProject();
+  await assertDockerIsRunning();
   project.workerSecret ||= newWorkerSecret();
-  await run('supabase', ['db', 'push']);
+  await run('supabase', ['db', 'push', '--remote']);
   await pushConfigAndSecret(project);
-  await run('supabase', ['functions', 'deploy', '--use-api']);
+  await run('supabase', ['functions', 'deploy']);
 
   const operator = operatorClient(project);
   await uploadFaceWeights(operator);

@@ -2,8 +2,12 @@ import { createClient } from 'npm:@supabase/supabase-js@2.109.0';
 import { refusalFrom } from './rules/appError.js';
 import { WORKER_SECRET_HEADER } from './rules/transport.js';
 
-/** Acts past row-level security, so every use must be scoped to the caller. */
-export const service = createClient(Deno.env.get('SUPABASE_URL'), Deno.env.get('SUPABASE_SERVICE_ROLE_KEY'), {
+// SUPABASE_SECRET_KEYS maps key names to keys. A project without it has only the legacy service-role key.
+const secretKeys = JSON.parse(Deno.env.get('SUPABASE_SECRET_KEYS') ?? '{}');
+const secretKey = secretKeys.default ?? Deno.env.get('SUPABASE_SERVICE_ROLE_KEY');
+
+/** Bypasses row-level security, so every query must be scoped to the caller. */
+export const service = createClient(Deno.env.get('SUPABASE_URL'), secretKey, {
   auth: { persistSession: false, autoRefreshToken: false },
 });
 
