@@ -14,7 +14,8 @@ const SERVER_READY_MS = 120_000;
 
 const serveApp = (env) =>
   run('npx', ['expo', 'start', '--port', PORT], {
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    // Without EXPO_NO_TYPESCRIPT_SETUP, the functions' generated index.ts files make Expo write a tsconfig.json.
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', ...env },
   });
 
 // Asking for the page's script builds it, so the printed link opens at once.
