@@ -2,7 +2,8 @@ import { waitPastAllowance } from '../_shared/ai/allowance.js';
 import { causeOf } from '../_shared/ai/failures.js';
 import { serveActions } from '../_shared/serveActions.js';
 import { callSql } from '../_shared/supabase.js';
-import { object, string } from '../_shared/yup.js';
+import { uuidField } from '../_shared/uuidField.js';
+import { object } from '../_shared/yup.js';
 import { analyseVideo } from './analyseVideo.js';
 
 async function analysePendingVideo(videoId) {
@@ -23,7 +24,7 @@ async function analysePendingVideo(videoId) {
 serveActions({
   analyse: {
     caller: 'worker',
-    input: object({ videoId: string().uuid().required() }),
+    input: object({ videoId: uuidField.required() }),
     run: ({ input }) => analysePendingVideo(input.videoId).catch(waitPastAllowance),
   },
 });

@@ -3,7 +3,8 @@ import { imageDimensionsFromData } from 'npm:image-dimensions@2.6.0';
 import { PHOTO_BUCKET, PHOTO_SIDE_PX } from '../_shared/rules/identityPhotos.js';
 import { serveActions } from '../_shared/serveActions.js';
 import { callSql } from '../_shared/supabase.js';
-import { object, string } from '../_shared/yup.js';
+import { uuidField } from '../_shared/uuidField.js';
+import { object } from '../_shared/yup.js';
 import { download } from './download.js';
 import { faceLibrary } from './faceLibrary.js';
 import { compareFaces } from './faces.js';
@@ -49,5 +50,5 @@ async function compareInTurn(call) {
 }
 
 serveActions({
-  compare: { caller: 'worker', input: object({ attemptId: string().uuid().required() }), run: compareInTurn },
+  compare: { caller: 'worker', input: object({ attemptId: uuidField.required() }), run: compareInTurn },
 });

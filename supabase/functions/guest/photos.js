@@ -2,6 +2,7 @@ import { AppError } from '../_shared/rules/appError.js';
 import { MAX_PHOTO_BYTES } from '../_shared/rules/guestLimits.js';
 import { PHOTO_BUCKET, PHOTO_KINDS } from '../_shared/rules/identityPhotos.js';
 import { callSql } from '../_shared/supabase.js';
+import { uuidField } from '../_shared/uuidField.js';
 import { object, string } from '../_shared/yup.js';
 import { removeFiles, storeFile } from './attemptFiles.js';
 import { fields, guestAction } from './guestAction.js';
@@ -43,7 +44,7 @@ export const photoActions = {
   }),
   expirePhotos: {
     caller: 'worker',
-    input: object({ attemptId: string().uuid().required() }),
+    input: object({ attemptId: uuidField.required() }),
     run: expirePhotos,
   },
 };

@@ -1,9 +1,9 @@
 import { defaultDueDate, interviewRequestRules, STAGES } from '../_shared/rules/stages.js';
 import { serveActions } from '../_shared/serveActions.js';
 import { callSql } from '../_shared/supabase.js';
+import { uuidField } from '../_shared/uuidField.js';
 import { array, object, string } from '../_shared/yup.js';
 
-const id = string().uuid();
 const stage = string().required().oneOf(STAGES);
 
 const moveStage = ({ input, user }) =>
@@ -28,17 +28,17 @@ serveActions({
   move: {
     caller: 'recruiter',
     input: object({
-      applicationId: id.required(),
+      applicationId: uuidField.required(),
       from: stage,
       to: stage,
       interview: interviewRequestRules({ array, object, string }),
-      assessmentId: id,
+      assessmentId: uuidField,
     }),
     run: moveStage,
   },
   sendAssessment: {
     caller: 'recruiter',
-    input: object({ applicationId: id.required(), assessmentId: id.required() }),
+    input: object({ applicationId: uuidField.required(), assessmentId: uuidField.required() }),
     run: sendAssessment,
   },
 });

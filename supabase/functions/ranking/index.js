@@ -5,6 +5,7 @@ import { BUILT_IN_ENGINE } from '../_shared/rules/engines.js';
 import { STAGES } from '../_shared/rules/stages.js';
 import { serveActions } from '../_shared/serveActions.js';
 import { callSql } from '../_shared/supabase.js';
+import { uuidField } from '../_shared/uuidField.js';
 import { array, number, object, string } from '../_shared/yup.js';
 
 // As many of the longest resumes as fit well inside one call's CPU and memory.
@@ -43,7 +44,7 @@ async function rankPool({ input, user }) {
 }
 
 const filters = object({
-  jobId: string().uuid().required('Choose a job to rank for.'),
+  jobId: uuidField.required('Choose a job to rank for.'),
   stage: string().oneOf(STAGES),
   search: string(),
   searchedSkill: string(),
@@ -54,7 +55,7 @@ const filters = object({
 serveActions({
   rank: {
     caller: 'recruiter',
-    input: object({ filters: filters.required(), after: string().uuid().nullable() }),
+    input: object({ filters: filters.required(), after: uuidField.nullable() }),
     run: rankPool,
   },
 });

@@ -2,7 +2,8 @@ import { waitPastAllowance } from '../_shared/ai/allowance.js';
 import { causeOf } from '../_shared/ai/failures.js';
 import { serveActions } from '../_shared/serveActions.js';
 import { callSql } from '../_shared/supabase.js';
-import { object, string } from '../_shared/yup.js';
+import { uuidField } from '../_shared/uuidField.js';
+import { object } from '../_shared/yup.js';
 import { scoreAnswer } from './scoreAnswer.js';
 
 // One call stays inside a function's CPU allowance and the task's lease. The task comes round for the rest.
@@ -35,7 +36,7 @@ async function scoreAttempt(attemptId) {
 serveActions({
   score: {
     caller: 'worker',
-    input: object({ attemptId: string().uuid().required() }),
+    input: object({ attemptId: uuidField.required() }),
     run: ({ input }) => scoreAttempt(input.attemptId).catch(waitPastAllowance),
   },
 });
