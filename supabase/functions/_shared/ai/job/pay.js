@@ -25,6 +25,7 @@ const ON_TARGET_BEFORE = new RegExp(`\\b${ON_TARGET}[):]*( (is|of|from|up to|cir
 const ON_TARGET_AFTER = new RegExp(`^ ?\\(?${ON_TARGET}\\b(?![^,.(]{0,10}\\d)`, 'i');
 const FLOOR =
   /\b(from|(start(ing|s)|begin(ning|s)) at|at least|min(imum)?( salary| pay| rate)?( of| is)?)\s*:?\s*$/i;
+const FLOOR_SUFFIX = /^\+(\s*$|[,.]| (per|an?|DOE|depending)\b)/i;
 const CEILING = /\b(up to|max(imum)?( salary| pay| rate)?( of| is)?)\s*:?\s*$/i;
 const LEAST_EVIDENCE = 3;
 const MIN_AMBIGUOUS_AMOUNT = 20;
@@ -96,6 +97,7 @@ function parseOffer(match, line, lineAbove) {
     (amount > MAX_MONTHLY_PAY && PAY_WORD.test(before.slice(-20)));
   if (!amount || !isMoney || isOtherMoney(written, { before, after })) return null;
   const isRange = top !== null;
+  const isLowerBound = FLOOR.test(before) || FLOOR_SUFFIX.test(after);
   const standsAlone = line.length < written.length + 25 && (marks.length > 0 || isRange);
   return {
     evidence: 4 * isCalledPay + 2 * (Boolean(stated) + Boolean(marks.length) + standsAlone) + isRange,
@@ -103,7 +105,7 @@ function parseOffer(match, line, lineAbove) {
     stated,
     isOnTarget: ON_TARGET_BEFORE.test(before) || ON_TARGET_AFTER.test(after),
     min: !isRange && CEILING.test(before) ? null : amount,
-    max: isRange ? top : FLOOR.test(before) ? null : amount,
+    max: top ?? (isLowerBound ? null : amount),
   };
 }
 

@@ -11,6 +11,7 @@ test.each([
   ['Minimum salary: $45,000\nMaximum salary: $60,000', 45_000, 60_000, 'year', 'USD'],
   ['Up to £40k DOE', null, 40_000, 'year', 'GBP'],
   ['Pay starts at $19 per hour', 19, null, 'hour', 'USD'],
+  ['Salary: $90,000+', 90_000, null, 'year', 'USD'],
   ['CTC: 12-18 LPA', 1_200_000, 1_800_000, 'year', 'INR'],
   ['Annual salary of $85,000 paid monthly', 85_000, 85_000, 'year', 'USD'],
   ['Salary: $60,000-$70,000, paid monthly', 60_000, 70_000, 'year', 'USD'],
