@@ -7,11 +7,9 @@ export { expect };
 const FAILED_REQUEST =
   /^(Failed to load resource|TypeError: Failed to fetch|AbortError|AuthRetryableFetchError)/;
 
-const storageOf = ({ session }) => ({
+export const createStorageState = ({ session }, origin = process.env.SITE_ORIGIN) => ({
   cookies: [],
-  origins: [
-    { origin: process.env.SITE_ORIGIN, localStorage: [{ name: 'sign-in', value: JSON.stringify(session) }] },
-  ],
+  origins: [{ origin, localStorage: [{ name: 'sign-in', value: JSON.stringify(session) }] }],
 });
 
 export const test = base.extend({
@@ -26,7 +24,7 @@ export const test = base.extend({
   newPhone: async ({ browser, pageErrors }, provide) => {
     const contexts = [];
     await provide(async ({ account, ...options } = {}) => {
-      const storageState = account && storageOf(account);
+      const storageState = account && createStorageState(account);
       const context = await browser.newContext({
         baseURL: process.env.SITE_ORIGIN,
         storageState,
