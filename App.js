@@ -6,12 +6,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary } from './src/app/CrashBoundary';
 import { GestureRoot } from './src/app/GestureRoot';
 import { keepAppOffline } from './src/app/keepAppOffline';
+import { startCrashReports } from './src/app/startCrashReports';
 import { ToastHost } from './src/app/ToastHost';
 import { useLettering } from './src/app/useLettering';
 import { Splash } from './src/components/Splash';
 import { settings } from './src/config/settings';
 import { settingsProblems } from './src/domain/settingsProblems';
-import { startCrashReports } from './src/lib/crashReports';
 import { RootStack } from './src/navigation/RootStack';
 import { SetupProblems } from './src/screens/SetupProblems';
 import { colors, paperTheme } from './src/styles/theme';

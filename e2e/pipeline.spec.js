@@ -11,6 +11,7 @@ import {
   expectStage,
   moveTo,
 } from './support/recruiter.js';
+import { beginQuestion, finishQuestion, nextStep } from './support/wizard.js';
 
 test("check 7: a move to Interviewing puts a request in the candidate's invitations", async ({
   newPhone,
@@ -54,7 +55,6 @@ test('an application goes from Pending to Hired, with each person on their own p
   await completeInterview(phone, 1);
 
   await tab(page, 'Videos').click();
-  await page.reload();
   await button(page, 'Play: Answer 1').click();
   const answer = page.getByRole('group', { name: '1. Why clinics?' }).locator('video');
   await expect.poll(() => answer.evaluate((video) => video.currentTime)).toBeGreaterThan(0);
@@ -72,17 +72,40 @@ test('an application goes from Pending to Hired, with each person on their own p
   await submitAnswers(phone);
 
   await tab(page, 'Results').click();
-  await page.reload();
   await shown(page, '2 of 2 points').click();
   await expect(page).toHaveURL(/\/attempts\//);
   await page.goBack();
   await moveTo(page, 'Hired');
   await expectStage(page, 'Hired');
   await button(page, 'Back').click();
+  await tab(page, 'Home').click();
   await expect(button(page, 'Hired: 1 applicant')).toBeVisible();
 
   await phone.goto(`/applications/${id}`);
   await expect(phone.getByRole('listitem').first()).toContainText('Hired');
+});
+
+test('an assessment built in the wizard during a stage move is sent to the applicant', async ({
+  newPhone,
+}) => {
+  const { recruiter, id: applicationId } = await anApplication();
+  await advanceTo(recruiter, applicationId, 'Interviewing');
+  const page = await newPhone({ account: recruiter });
+  await page.goto(`/pool/${applicationId}`);
+  await beginMoveForward(page);
+
+  await button(page, 'Build an assessment').click();
+  await nextStep(page, 2);
+  await beginQuestion(page, 'Spoken');
+  await finishQuestion(page, { Question: 'Tell us about a hard bug.' });
+  await nextStep(page, 3);
+  await nextStep(page, 4);
+  await button(page, 'Create link').click();
+  await choose(page, 'skills check');
+  await button(page, 'Move to Assessment').click();
+
+  await expect(shown(page, 'Assessment sent')).toBeVisible();
+  expect(await stageOf(applicationId)).toBe('Assessment');
 });
 
 test('a move from a stage that is no longer current is refused, and the screen refreshes', async ({

@@ -71,6 +71,21 @@ test('a forgotten password is reset by code', async ({ page, newPhone }) => {
   await expect(tab(otherPhone, 'Pool')).toBeVisible();
 });
 
+test('a password reset survives a reload at each step', async ({ page }) => {
+  const { email } = await newRecruiter();
+  await page.goto('/code/reset');
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Six-digit code')).toBeVisible();
+
+  await page.reload();
+  await enterMailedCode(page, email);
+  await expect(field(page, 'New password')).toBeVisible();
+  await page.reload();
+
+  await expect(field(page, 'New password')).toBeVisible();
+});
+
 test('a failed read of the account is not taken for first use', async ({ newPhone }) => {
   const page = await newPhone({ account: await newRecruiter() });
   await page.route('**/users?*', (route) => route.abort());

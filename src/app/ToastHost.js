@@ -1,54 +1,35 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Rise } from '../components/Motion';
-import { Text } from '../components/Text';
+import { AccessibilityInfo } from 'react-native';
+import { ToastLayer, ToastLayerContext } from '../components/ToastLayer';
 import { ToastContext } from '../context/ToastContext';
-import { colors, radius, shadows, space } from '../styles/theme';
 
-const SHOWN_MS = 3000;
+const TOAST_DURATION_MS = 3000;
 
 export function ToastHost({ children }) {
   const [toast, setToast] = useState(null);
-  const { top } = useSafeAreaInsets();
-  const show = useCallback((message) => {
+  const [layerIds, setLayerIds] = useState([]);
+
+  const showToast = useCallback((message) => {
     setToast({ message });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
+
+  const registerLayer = useCallback((layerId) => {
+    setLayerIds((ids) => [...ids, layerId]);
+    return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
+  }, []);
+
   useEffect(() => {
-    const timer = toast && setTimeout(() => setToast(null), SHOWN_MS);
+    const timer = toast && setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+
   return (
-    <ToastContext value={show}>
-      {children}
-      <View role="status" style={[styles.layer, { top: top + space.md }]}>
-        {toast && (
-          <Rise style={styles.toast}>
-            <Text variant="value" tone="deep" center>
-              {toast.message}
-            </Text>
-          </Rise>
-        )}
-      </View>
+    <ToastContext value={showToast}>
+      <ToastLayerContext value={{ message: toast?.message, topLayerId: layerIds.at(-1), registerLayer }}>
+        {children}
+        <ToastLayer />
+      </ToastLayerContext>
     </ToastContext>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    left: space.edge,
-    right: space.edge,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  toast: {
-    maxWidth: '100%',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.gap,
-    borderRadius: radius.block,
-    backgroundColor: colors.gold,
-    boxShadow: shadows.float,
-  },
-});

@@ -7,6 +7,7 @@ import { answerRows } from '../../dev/testing/guests';
 import { toneWav } from '../../dev/testing/sound';
 
 const mockSound = new Uint8Array(toneWav());
+const mockRecorderStatus = { isRecording: false, durationMillis: 1000 };
 
 jest.mock('expo-crypto', () => {
   const { createHash, randomFillSync } = require('node:crypto');
@@ -18,13 +19,18 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-audio', () => {
   const { File, Paths } = require('expo-file-system');
-  const take = new File(Paths.cache, 'take.m4a');
+  const take = new File(Paths.cache, 'take.aac');
   const recorder = {
     uri: take.uri,
     prepareToRecordAsync: async () => take.create(),
-    record() {},
-    getStatus: () => ({ isRecording: true, durationMillis: 1000 }),
-    stop: async () => take.write(mockSound),
+    record() {
+      take.write(mockSound);
+      mockRecorderStatus.isRecording = true;
+    },
+    getStatus: () => mockRecorderStatus,
+    async stop() {
+      mockRecorderStatus.isRecording = false;
+    },
   };
   const granted = async () => ({ granted: true });
   return {
@@ -135,9 +141,22 @@ test('fault 21: a call that comes in mid-recording keeps what was recorded', asy
   await start();
   await press('Start recording');
   await phone.findByRole('button', { name: 'Stop and save' });
-  await phone.emit('change', 'inactive');
+  // A call interrupts the audio session, and expo-audio then pauses the recorder.
+  mockRecorderStatus.isRecording = false;
   expect(await phone.findByText(/The recording was interrupted/)).toBeTruthy();
   await expectOnServer([{ question_id: spoken.id, is_answered: true }]);
+});
+
+test('a recording in progress is checkpointed to the document directory', async () => {
+  await start();
+
+  await press('Start recording');
+
+  const { key } = await require('../services/seats').currentSeat();
+  const { fileStore } = require('../lib/fileStore');
+  await phone.waitFor(async () => {
+    expect(new Uint8Array(await fileStore.read(`${key}.checkpoint`))).toEqual(mockSound);
+  });
 });
 
 test('the back button warns that the clock goes on', async () => {

@@ -1,13 +1,13 @@
 import { accountPaths } from '../config/routes';
 import { formatMoment } from '../utils/time';
-import { countOf, firstNameOf } from '../utils/words';
+import { countOf, getFirstName } from '../utils/words';
 import { guestLinkFor } from './guestLink';
 
 const letter = ({ applicant, recruiter }, subject, paragraphs) => ({
   to: applicant.email,
   subject: `${subject}: ${applicant.job_title} at ${recruiter.employer_name}`,
   body: [
-    `Hello ${firstNameOf(applicant.name)},`,
+    `Hello ${getFirstName(applicant.name)},`,
     ...paragraphs,
     `${recruiter.name}\n${recruiter.employer_name}`,
   ]

@@ -80,7 +80,7 @@ export function draftOf(values, start) {
   const changed = Object.entries(values).filter(
     ([name, value]) => name !== 'id' && !isSame(value, start[name]),
   );
-  if (!changed.length) return null;
+  if (changed.every(([name]) => name === 'step')) return null;
   const draft = { id: values.id, ...Object.fromEntries(changed) };
   const untouched = new Set(start.questions.map((question) => JSON.stringify(question)));
   const idOrEdited = (question) => (untouched.has(JSON.stringify(question)) ? question.id : question);

@@ -13,6 +13,7 @@ const WORD = /[^\s,、;|:<>()[\]"“”„«»–—]+/g;
 const CELL = /\s*["“„][^"“”]*["”“]|[^,;|\t]+/g;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const BRACKETED_NAME = /^ *\([^()@]*\)/;
+const NAME_AT_END_OF_CELL = /^ +\p{L}[^@,;|\t]*([,;|\t]|$)/u;
 const EDGES = /^[\s:<>()[\]"“”„«»'‘’–—.-]+|[\s:<>([\]"“”„«»'‘’–—-]+$/g;
 const JOINING_WORD = /^[>)\] ]*(?:and|&|(?:to|cc|bcc):)(?:\s|$)|mailto:/gi;
 // Meant as an address, but not one: "amara.example.com" or "amara at example.com".
@@ -58,7 +59,10 @@ function readLine(line) {
   const gaps = [...found, {}].map(({ start }, index) => cellsIn(line.slice(found[index - 1]?.end, start)));
   if (!found.length) return { people: [], unread: gaps[0].length ? [line.trim()] : [] };
   const isMailStyle = line.includes('<');
-  const namesFollow = !isMailStyle && !gaps[0].length && gaps.slice(1).every((cells) => cells.length);
+  const everyAddressHasTextAfter = gaps.slice(1).every((cells) => cells.length);
+  const someAddressStartsNamedCell = found.some(({ end }) => NAME_AT_END_OF_CELL.test(line.slice(end)));
+  const namesFollow =
+    !isMailStyle && !gaps[0].length && (everyAddressHasTextAfter || someAddressStartsNamedCell);
   const spare = namesFollow ? gaps.shift() : gaps.pop();
   // The rest of one person's row is other columns; in a list of several it is somebody without an address.
   const isRow = found.length === 1 && !isMailStyle;

@@ -62,3 +62,10 @@ test('says when a list is past the limit', () => {
   expect(readInviteList(list).problem).toMatch('501 people');
   expect(readInviteList('x'.repeat(100_001)).problem).toMatch('too long');
 });
+
+test('a name after an address belongs to that address, even if other addresses have no name', () => {
+  expect(readInviteList('mei@example.com Mei Tanaka, luis@example.com').people).toEqual([
+    mei,
+    { name: null, email: 'luis@example.com' },
+  ]);
+});

@@ -4,6 +4,8 @@ import { JOB_LIMITS } from './jobLimits';
 const SYMBOLS = { USD: '$', EUR: '€', GBP: '£', INR: '₹' };
 const MULTIPLES = { '': 1, k: 1e3, m: 1e6 };
 const CURRENCY_MARK = /[$€£¥₹]|^[a-z]{3}|[a-z]{3}$|[.,]-$/g;
+const COMMON_CURRENCY_CODE = /usd|eur|gbp|inr|chf|cad|aud|jpy/i;
+const UPPERCASE_CURRENCY_CODE = /[A-Z]{3}/;
 // A point or comma before three digits groups thousands, as in 50.000 and 1,20,000. Any other starts the cents.
 const AMOUNT = /^(\d{1,3}(?:[.,]\d{2,3})*[.,]\d{3}(?![km])|\d+)(?:[.,](\d{1,3}))?([km]?)$/;
 
@@ -20,6 +22,23 @@ export function parseAmount(text = '') {
   const [, whole, cents = '0', multiple] = AMOUNT.exec(bare) ?? [];
   if (!whole) return NaN;
   return Math.round(Number(`${whole.replace(/\D/g, '')}.${cents}`) * MULTIPLES[multiple] * 100) / 100;
+}
+
+/** The currency that `text` names by symbol or code, or `currentCurrency` if it names none. */
+export function detectCurrency(text, currentCurrency) {
+  const code = COMMON_CURRENCY_CODE.exec(text) ?? UPPERCASE_CURRENCY_CODE.exec(text);
+  if (code) return code[0].toUpperCase();
+  const symbolCurrency = Object.keys(SYMBOLS).find((currency) => text.includes(SYMBOLS[currency]));
+  // Many currencies use "$", so it does not override one that has no symbol of its own in SYMBOLS.
+  if (symbolCurrency === 'USD' && !SYMBOLS[currentCurrency]) return currentCurrency;
+  return symbolCurrency ?? currentCurrency;
+}
+
+/** In a range such as "50" to "60k", the maximum's suffix applies to the minimum too. */
+function parseMinimum({ salaryMin, salaryMax }) {
+  const [minimum, maximum] = [salaryMin, salaryMax].map(parseAmount);
+  const sharesSuffix = /\d\s*k\b/i.test(salaryMax) && minimum > 0 && minimum * 1000 <= maximum;
+  return sharesSuffix ? minimum * 1000 : minimum;
 }
 
 /** "58,000", "18.50", or '' for no amount. */
@@ -64,7 +83,7 @@ export const salaryFields = {
 /** A form's values with the salary as numbers, and the other way round. */
 export const withSalaryRead = (values) => ({
   ...values,
-  salaryMin: parseAmount(values.salaryMin),
+  salaryMin: parseMinimum(values),
   salaryMax: parseAmount(values.salaryMax),
 });
 export const withSalaryTyped = (values) => ({

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatAmount, formatSalary, parseAmount } from './salary';
+import { detectCurrency, formatAmount, formatSalary, parseAmount, withSalaryRead } from './salary';
 
 test.each([
   '50k',
@@ -47,3 +47,22 @@ test.each([
 ])('%d to %d a %s in %j reads %j', (salaryMin, salaryMax, salaryPeriod, currency, text) =>
   expect(formatSalary({ salaryMin, salaryMax, salaryPeriod, currency })).toBe(text),
 );
+
+test.each([
+  ['€50k', 'USD', 'EUR'],
+  ['50 000 chf', 'USD', 'CHF'],
+  ['SEK 400k', 'EUR', 'SEK'],
+  ['$50k', 'EUR', 'USD'],
+  ['$50k', 'CAD', 'CAD'],
+  ['50k', 'GBP', 'GBP'],
+])('typing %j while the currency is %s selects %s', (text, currentCurrency, expectedCurrency) => {
+  expect(detectCurrency(text, currentCurrency)).toBe(expectedCurrency);
+});
+
+test.each([
+  ['50', '60k', 50_000],
+  ['500', '2k', 500],
+  ['50', '60,000', 50],
+])('a range from %j to %j has the minimum %i', (salaryMin, salaryMax, expectedMinimum) => {
+  expect(withSalaryRead({ salaryMin, salaryMax }).salaryMin).toBe(expectedMinimum);
+});

@@ -1,14 +1,20 @@
 import { JOB_LIMITS } from './jobLimits';
-import { uniqueSkills } from './skills';
+import { skillField, uniqueSkills } from './skills';
 
 const SEPARATOR = /[,;|\n\r\t•·，、]/;
 const LIST_MARK = /^\s*(?:[-–*]|\d+[.)])\s+/;
 
 export const endsASkill = (text) => SEPARATOR.test(text);
 
+/** Splits "HTML/CSS" into its known skills, but not a single skill such as "CI/CD". */
+function splitSlashedSkills(text) {
+  const parts = text.split('/');
+  return !skillField(text) && parts.every(skillField) ? parts : [text];
+}
+
 /** Adds a typed or pasted list to `skills`. What does not fit comes back as `rest`, with the `problem`. */
 export function addSkills(skills, text, max) {
-  const typed = text.split(SEPARATOR).map((part) => part.replace(LIST_MARK, ''));
+  const typed = text.split(SEPARATOR).flatMap((part) => splitSlashedSkills(part.replace(LIST_MARK, '')));
   const all = uniqueSkills([...skills, ...typed]);
   const kept = all.filter((name) => name.length <= JOB_LIMITS.maxSkillChars).slice(0, max);
   const rest = all.filter((name) => !kept.includes(name)).join(', ');

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { formatClock, formatMoment, formatZone, formatZonedClock } from '../utils/time';
-import { firstNameOf } from '../utils/words';
+import { getFirstName } from '../utils/words';
 
 const WEB_LINK = /https?:\/\/[^\s<>"]*[^\s<>".,;)]/i;
 const BARE_LINK = /^(?:[a-z\d-]+\.)+[a-z]{2,}\/\S+$/i;
@@ -35,7 +35,7 @@ export function slotMessage(slot, recruiter) {
     to: slot.candidateEmail,
     subject: `${subject}: ${slot.jobTitle} at ${recruiter.employer_name}`,
     body: [
-      `Hello ${firstNameOf(slot.candidateName)},`,
+      `Hello ${getFirstName(slot.candidateName)},`,
       `Your interview for ${slot.jobTitle} ${news} ${formatMoment(slot.startsAt)}.`,
       occasion === 'cancelled' ? 'I am sorry for the change of plan.' : details,
       `${recruiter.name}\n${recruiter.employer_name}`,

@@ -11,14 +11,11 @@ const isBeingAnalysed = ({ intro_video: intro, interviews }) =>
     (video) => video?.analysis_status === 'pending',
   );
 
-// Someone who asks for deletion goes from the saved copy too, which an error would leave on screen.
-const nullWhenGone = (error) => (error.code === 'not_found' ? null : Promise.reject(error));
-
-/** All that a recruiter knows of one application; null when it is no longer theirs to see. */
+/** The recruiter's view of `applicationId`. Polls while a video analysis is pending. */
 export const useApplicant = (applicationId) =>
   useRead({
     queryKey: keyOf(applicationId),
-    queryFn: () => readApplicant(applicationId).catch(nullWhenGone),
+    queryFn: () => readApplicant(applicationId),
     refetchInterval: ({ state }) => Boolean(state.data) && isBeingAnalysed(state.data) && ANALYSIS_POLL_MS,
   });
 

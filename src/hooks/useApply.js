@@ -21,7 +21,7 @@ export function useApply(job) {
   });
   if (!job) return {};
 
-  function apply() {
+  function submitApplication() {
     if (findUpload(uploads.entries, { kind: 'intro' })) return uploads.add(applicationTo(job));
     return profile && !profile.intro_video_key ? recordIntro() : mutate();
   }
@@ -35,5 +35,12 @@ export function useApply(job) {
   const entry = findUpload(uploads.entries, applicationTo(job));
   if (entry) return { state: 'queued', error: entry.isRefused && entry.error, onRetry: uploads.retryRefused };
   if (!job.isOpen) return { state: 'closed' };
-  return { state: 'open', busy: isPending, error: error?.code !== 'intro_required' && error, onApply: apply };
+  return {
+    state: 'open',
+    busy: isPending,
+    error: error?.code !== 'intro_required' && error,
+    isResumeMissing: Boolean(profile) && !profile.resume_key,
+    onApply: submitApplication,
+    onAddResume: () => go.to('ProfileResume'),
+  };
 }

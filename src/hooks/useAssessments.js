@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { randomId } from '../lib/crypto';
 import {
   closeAssessment,
   generateQuestions,
@@ -11,9 +10,6 @@ import {
 import { usePagedBlocks } from './usePagedBlocks';
 
 const REFRESH_MS = 30_000;
-
-/** An id for an assessment or a question. The database reads 32 hex digits as a UUID. */
-export const newId = () => randomId().slice(0, 32);
 
 export const useAssessments = () =>
   usePagedBlocks({ queryKey: ['assessments'], readPage: listAssessments, refreshMs: REFRESH_MS });

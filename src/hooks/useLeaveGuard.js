@@ -1,17 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useUnloadWarning } from './useUnloadWarning';
 
 /**
- * While `isOn`, holds up any way out of the screen. `question` then has ConfirmSheet's two handlers.
- * `release()` lets the screen go without asking.
+ * While `isEnabled`, blocks navigation away from the screen. `question` then holds ConfirmSheet's two handlers.
+ * `release()` allows navigation without confirmation.
  */
-export function useLeaveGuard(isOn) {
+export function useLeaveGuard(isEnabled) {
   const navigation = useNavigation();
-  const [held, setHeld] = useState(null);
+  const [blockedAction, setBlockedAction] = useState(null);
   const isReleased = useRef(false);
-  usePreventRemove(isOn, ({ data }) => (isReleased.current ? navigation.dispatch : setHeld)(data.action));
+  useUnloadWarning(isEnabled);
+  usePreventRemove(isEnabled, ({ data }) => {
+    if (isReleased.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
   return {
-    question: held && { onConfirm: () => navigation.dispatch(held), onClose: () => setHeld(null) },
+    question: blockedAction && {
+      onConfirm: () => navigation.dispatch(blockedAction),
+      onClose: () => setBlockedAction(null),
+    },
     release: () => (isReleased.current = true),
   };
 }

@@ -1,15 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { guardExit } from '../lib/exitGuard';
+import { useHardwareBack } from './useHardwareBack';
+import { useUnloadWarning } from './useUnloadWarning';
 
-/** Turns every way of leaving a running attempt into a question. */
+/** Requires confirmation before navigation, the back button or a page unload leaves a running attempt. */
 export function useLeaveWarning(token) {
   const navigation = useNavigation();
   const [step, setStep] = useState('staying');
   const isGuarded = step !== 'leaving';
 
   usePreventRemove(isGuarded, () => setStep('asking'));
-  useEffect(() => (isGuarded ? guardExit(() => setStep('asking')) : undefined), [isGuarded]);
+  useHardwareBack(() => setStep('asking'));
+  useUnloadWarning(isGuarded);
 
   useEffect(() => {
     if (step !== 'leaving') return;

@@ -8,14 +8,25 @@ import {
 import { useMemo } from 'react';
 import { SPEECH_BITS_PER_SEC } from '../config/speech';
 
-const SPEECH = {
+// AAC in ADTS, because a truncated ADTS file is playable and a truncated MP4 is not.
+const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
+  extension: '.aac',
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
   numberOfChannels: 1,
   bitRate: SPEECH_BITS_PER_SEC,
   isMeteringEnabled: true,
 };
 
-const microphoneFor = (recorder) => ({
+function getCurrentTake(recorder) {
+  return {
+    uri: recorder.uri,
+    durationSec: recorder.getStatus().durationMillis / 1000,
+    mimeType: 'audio/aac',
+  };
+}
+
+const createMicrophone = (recorder) => ({
   /** 'denied' or 'missing' if that is known without asking the person; otherwise null. */
   knownProblem: async () => ((await getRecordingPermissionsAsync()).status === 'denied' ? 'denied' : null),
 
@@ -25,7 +36,7 @@ const microphoneFor = (recorder) => ({
   async start() {
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     // With no options here, iOS would record over the last take's file.
-    await recorder.prepareToRecordAsync(SPEECH);
+    await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
   },
 
@@ -34,15 +45,17 @@ const microphoneFor = (recorder) => ({
     return { isRecording, durationSec: durationMillis / 1000, decibels: metering };
   },
 
+  getPartialTake: () => getCurrentTake(recorder),
+
   async stop() {
-    const take = { uri: recorder.uri, durationSec: recorder.getStatus().durationMillis / 1000 };
+    const take = getCurrentTake(recorder);
     await recorder.stop();
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-    return { ...take, mimeType: 'audio/mp4' };
+    return take;
   },
 });
 
 export function useMicrophone() {
-  const recorder = useAudioRecorder(SPEECH);
-  return useMemo(() => microphoneFor(recorder), [recorder]);
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  return useMemo(() => createMicrophone(recorder), [recorder]);
 }

@@ -3,6 +3,7 @@ import { SPEECH_BITS_PER_SEC } from '../config/speech';
 
 // AAC comes first because every phone can play it.
 const FORMATS = ['audio/mp4;codecs=mp4a.40.2', 'audio/webm', 'audio/mp4', 'audio/ogg'];
+const CHUNK_DURATION_MS = 500;
 
 const openStream = async () => navigator.mediaDevices.getUserMedia({ audio: { channelCount: 1 } });
 const closeStream = (stream) => stream.getTracks().forEach((track) => track.stop());
@@ -26,23 +27,35 @@ function startTake(stream) {
   const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: SPEECH_BITS_PER_SEC });
   const meter = meterFor(stream);
   const startedAt = performance.now();
-  const elapsedSec = () => (performance.now() - startedAt) / 1000;
-  const finished = new Promise((resolve) => {
-    recorder.ondataavailable = ({ data }) =>
-      resolve({ uri: URL.createObjectURL(data), durationSec: data.size ? elapsedSec() : 0, mimeType });
+  const getElapsedSec = () => (performance.now() - startedAt) / 1000;
+  const chunks = [];
+  let bufferedSec = 0;
+
+  function getBufferedTake() {
+    const blob = new Blob(chunks, { type: mimeType });
+    return { uri: URL.createObjectURL(blob), durationSec: blob.size ? bufferedSec : 0, mimeType };
+  }
+
+  recorder.ondataavailable = ({ data }) => {
+    chunks.push(data);
+    bufferedSec = getElapsedSec();
+  };
+  const finalTake = new Promise((resolve) => {
+    recorder.onstop = () => resolve(getBufferedTake());
   });
-  recorder.start();
+  recorder.start(CHUNK_DURATION_MS);
   return {
+    getPartialTake: getBufferedTake,
     readStatus: () => ({
       isRecording: recorder.state === 'recording' && !stream.getTracks()[0].muted,
-      durationSec: elapsedSec(),
+      durationSec: getElapsedSec(),
       decibels: meter.decibels(),
     }),
     stop() {
       if (recorder.state !== 'inactive') recorder.stop();
       closeStream(stream);
       meter.close();
-      return finished;
+      return finalTake;
     },
   };
 }
@@ -66,6 +79,7 @@ function createMicrophone() {
       take = startTake(await openStream());
     },
     readStatus: () => take.readStatus(),
+    getPartialTake: () => take.getPartialTake(),
     stop: () => take.stop(),
   };
 }

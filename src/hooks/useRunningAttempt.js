@@ -1,23 +1,36 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { settings } from '../config/settings';
+import { reportCrash } from '../lib/crashReports';
 import { fileStore } from '../lib/fileStore';
-import { currentSeat, runOf } from '../services/seats';
+import { currentSeat, runOf, standUp } from '../services/seats';
 
-async function resumeSeat(token) {
+async function resumeAttempt(token) {
   const seat = await currentSeat();
   if (seat?.token !== token) return null;
   const run = await runOf(seat);
+  // A checkpoint that cannot be restored must not block the attempt.
+  await run.restoreRecording().catch(reportCrash);
   run.resume();
   return run;
 }
 
+// Once the runner is left, reopening it must go through Guest Entry's e-mail check.
+function releaseAttemptUnlessPrevented(beforeRemoveEvent) {
+  // Deferred, because a later listener may still prevent the removal.
+  queueMicrotask(() => {
+    if (!beforeRemoveEvent.defaultPrevented) standUp();
+  });
+}
+
 /** The autosave of this window's attempt on a link: undefined while it is found, and null if there is none. */
 export function useRunningAttempt(token) {
+  const navigation = useNavigation();
   const [run, setRun] = useState();
+  useEffect(() => navigation.addListener('beforeRemove', releaseAttemptUnlessPrevented), [navigation]);
   useFocusEffect(
     useCallback(() => {
-      resumeSeat(token).then(setRun);
+      resumeAttempt(token).then(setRun);
       return () => setRun(undefined);
     }, [token]),
   );

@@ -4,10 +4,10 @@ import { choosePassword, enterCode, sendCode, signInWithPassword, signUp } from 
 
 /**
  * Each action changes the session, and the screens follow from that.
- * A typed e-mail is carried from screen to screen here, so that it never appears in a URL.
+ * `pendingEmail` is shared between screens here, so that it never appears in a URL.
  */
 export function useSignIn() {
-  const { carriedEmail = '', amend } = useSession();
+  const { signInProgress, setSignInProgress } = useSession();
   return {
     signUp,
     signInWithPassword,
@@ -15,8 +15,9 @@ export function useSignIn() {
     enterCode,
     choosePassword,
     signOut: endSignIn,
-    carriedEmail,
-    carryEmail: (email) => amend({ carriedEmail: email }),
-    endRecovery: () => amend({ isRecovery: false }),
+    pendingEmail: signInProgress.email ?? '',
+    sentCodePurpose: signInProgress.sentCodePurpose,
+    setPendingEmail: (email, sentCodePurpose) => setSignInProgress({ email, sentCodePurpose }),
+    endRecovery: () => setSignInProgress({ isRecovery: false }),
   };
 }

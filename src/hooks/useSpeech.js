@@ -1,12 +1,13 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { microphoneProblems } from '../config/speech';
 import { AppError } from '../domain/errors';
 import { MAX_AUDIO_SEC } from '../domain/guestLimits';
-import { watchForeground } from '../lib/foreground';
+import { watchBackground } from '../lib/foreground';
 import { useDeviceSettings } from './useDeviceSettings';
 import { useMicrophone } from './useMicrophone';
 
-const WATCH_EVERY_MS = 250;
+const STATUS_POLL_INTERVAL_MS = 250;
+const CHECKPOINT_INTERVAL_MS = 1000;
 
 const notKept = () => new AppError('not_recorded', 'The recording could not be kept. Try again.');
 
@@ -19,8 +20,9 @@ async function finishTake(microphone, onRecorded) {
 /**
  * Records one take at a time. However a take ends (Stop, the limit, a call, leaving), it goes to the
  * `onRecorded` that was given when it began. `recording` is the take to show: `{ uri, durationSec }`.
+ * While recording, `onCheckpoint` receives the partial take every CHECKPOINT_INTERVAL_MS.
  */
-export function useSpeech({ recording, onRecorded }) {
+export function useSpeech({ recording, onRecorded, onCheckpoint }) {
   const microphone = useMicrophone();
   const settings = useDeviceSettings();
   const [state, setState] = useState({});
@@ -60,17 +62,28 @@ export function useSpeech({ recording, onRecorded }) {
   useEffect(() => {
     if (!state.isRecording) return undefined;
     const interrupt = () => stop({ wasInterrupted: true });
-    const stopWatching = watchForeground((isInFront) => isInFront || interrupt());
+    const stopWatching = watchBackground(interrupt);
     const timer = setInterval(() => {
       const { isRecording, durationSec } = microphone.readStatus();
-      if (durationSec >= MAX_AUDIO_SEC - WATCH_EVERY_MS / 1000) stop();
+      if (durationSec >= MAX_AUDIO_SEC - STATUS_POLL_INTERVAL_MS / 1000) stop();
       else if (!isRecording) interrupt();
-    }, WATCH_EVERY_MS);
+    }, STATUS_POLL_INTERVAL_MS);
     return () => {
       stopWatching();
       clearInterval(timer);
     };
   }, [state.isRecording, microphone, stop]);
+
+  const emitCheckpoint = useEffectEvent(() => {
+    const partialTake = receiver.current && microphone.getPartialTake();
+    if (partialTake?.durationSec) onCheckpoint?.(partialTake);
+  });
+
+  useEffect(() => {
+    if (!state.isRecording) return undefined;
+    const timer = setInterval(() => emitCheckpoint(), CHECKPOINT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [state.isRecording]);
 
   // Before other effects are undone, because one of them releases the phone's recorder.
   useLayoutEffect(() => () => void stop(), [stop]);

@@ -1,7 +1,7 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { AppError } from '../domain/errors';
 import { MIN_TAKE_SEC } from '../domain/recordings';
-import { watchForeground } from '../lib/foreground';
+import { watchBackground, watchForeground } from '../lib/foreground';
 import { keepAwake } from '../lib/keepAwake';
 import { useDeviceSettings } from './useDeviceSettings';
 import { useVideoCamera } from './useVideoCamera';
@@ -11,32 +11,32 @@ const TICK_MS = 200;
 const notRecorded = () =>
   new AppError('not_recorded', 'Nothing was recorded. Check that there is free space, and try again.');
 
-/** Starts a take. It `wasCut` when something other than `stop` or the limit ended it, such as a call. */
-function roll(camera, maxSec, onSecond) {
+/** Starts recording. The take has `wasCut` set if anything other than `stop` or `maxSec` ended it. */
+function startTake(camera, maxSec, onSecond) {
   const startedAt = performance.now();
   const elapsedSec = () => Math.min((performance.now() - startedAt) / 1000, maxSec);
   let ending;
-  function end(wasCut) {
+  function endTake(wasCut) {
     if (ending) return;
     ending = { wasCut, durationSec: Math.max(Math.round(elapsedSec() * 10) / 10, MIN_TAKE_SEC) };
     camera.stop();
   }
-  const stopWatching = watchForeground((isInFront) => isInFront || end(true));
+  const stopWatching = watchBackground(() => endTake(true));
   const timer = setInterval(
-    () => (elapsedSec() < maxSec ? onSecond(Math.floor(elapsedSec())) : end(false)),
+    () => (elapsedSec() < maxSec ? onSecond(Math.floor(elapsedSec())) : endTake(false)),
     TICK_MS,
   );
   const take = camera
     .record(maxSec)
     .then((file) => {
-      end(elapsedSec() < maxSec - MIN_TAKE_SEC);
+      endTake(elapsedSec() < maxSec - MIN_TAKE_SEC);
       return { ...file, ...ending };
     })
     .finally(() => {
       stopWatching();
       clearInterval(timer);
     });
-  return { take, stop: () => end(false) };
+  return { take, stop: () => endTake(false) };
 }
 
 /**
@@ -49,25 +49,25 @@ export function useVideoRecorder({ maxSec, onStart, onRecorded, onFailed }) {
   const [seconds, setSeconds] = useState(null);
   const [error, setError] = useState(null);
   const [isInFront, setInFront] = useState(true);
-  const rolling = useRef(null);
+  const activeTake = useRef(null);
   const id = useId();
   useEffect(() => keepAwake(id), [id]);
   useEffect(() => watchForeground(setInFront), []);
 
   async function start() {
-    if (rolling.current) return;
-    rolling.current = {};
+    if (activeTake.current) return;
+    activeTake.current = {};
     setError(null);
     setSeconds(0);
     try {
       await onStart?.();
-      rolling.current = roll(camera, maxSec, setSeconds);
-      await onRecorded(await rolling.current.take);
+      activeTake.current = startTake(camera, maxSec, setSeconds);
+      await onRecorded(await activeTake.current.take);
     } catch {
       setError(notRecorded());
       onFailed?.();
     }
-    rolling.current = null;
+    activeTake.current = null;
     setSeconds(null);
   }
 
@@ -81,6 +81,6 @@ export function useVideoRecorder({ maxSec, onStart, onRecorded, onFailed }) {
     isRecording: seconds !== null,
     canStop: seconds >= MIN_TAKE_SEC,
     start,
-    stop: () => rolling.current?.stop(),
+    stop: () => activeTake.current?.stop(),
   };
 }

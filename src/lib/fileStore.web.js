@@ -6,6 +6,8 @@ const held = new Map();
 
 const inDatabase = async (call, ...args) => call(...args, database);
 
+const readBlob = async (uri) => (await fetch(uri)).blob();
+
 function hold(name, blob) {
   held.set(name, { blob, uri: URL.createObjectURL(blob) });
 }
@@ -18,12 +20,16 @@ async function find(name) {
 
 export const fileStore = {
   async keep(name, uri) {
-    const blob = await (await fetch(uri)).blob();
+    const blob = await readBlob(uri);
     hold(name, blob);
     return inDatabase(set, name, blob).then(
       () => true,
       () => false,
     );
+  },
+
+  async copyFrom(name, uri) {
+    await inDatabase(set, name, await readBlob(uri));
   },
 
   read: async (name) => (await find(name))?.blob.arrayBuffer() ?? null,

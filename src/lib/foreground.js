@@ -1,7 +1,18 @@
 import { AppState } from 'react-native';
 
-/** Calls `listener(isInFront)` on every change. Returns a function that stops it. */
-export function watchForeground(listener) {
-  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+function watchAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
+}
+
+/** Calls `listener(isActive)` on every AppState change. Returns an unsubscribe function. */
+export function watchForeground(listener) {
+  return watchAppState((state) => listener(state === 'active'));
+}
+
+/** Calls `listener` on the 'background' state only, not on iOS's 'inactive' (Control Centre, system alerts). */
+export function watchBackground(listener) {
+  return watchAppState((state) => {
+    if (state === 'background') listener();
+  });
 }

@@ -61,7 +61,8 @@ export function createQueryCache(userId) {
     deserialize: (stored) => stored,
     retry: removeOldestQuery,
   });
-  const shouldDehydrateQuery = ({ state, meta }) => state.data != null && !meta?.transient;
+  const shouldDehydrateQuery = ({ state, meta }) =>
+    state.data != null && state.error?.code !== 'not_found' && !meta?.transient;
   return {
     client,
     persistOptions: { persister, maxAge: KEEP_MS, dehydrateOptions: { shouldDehydrateQuery } },

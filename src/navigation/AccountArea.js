@@ -11,7 +11,8 @@ const Stack = createNativeStackNavigator();
 
 function AccountStack() {
   const query = useAccountQuery();
-  const names = stackFor({ ...useSession(), account: query.data });
+  const { userId, signInProgress } = useSession();
+  const names = stackFor({ userId, isRecovery: signInProgress.isRecovery, account: query.data });
   if (!names) return query.error ? <AccountUnreadable query={query} /> : <Splash />;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,13 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense } from 'react';
 import { Splash } from '../components/Splash';
 import { AssessmentRunner } from '../screens/AssessmentRunner';
 import { GuestEntry } from '../screens/GuestEntry';
 import { navigationTheme } from '../styles/theme';
+import { createRootNavigator } from './createRootNavigator';
 import { linking } from './linking';
 
-const Stack = createNativeStackNavigator();
+const Stack = createRootNavigator();
 
 // The one lazy boundary: a guest downloads nothing behind it.
 const AccountArea = lazy(() => import('./AccountArea'));

@@ -1,13 +1,13 @@
-import { FunctionsClient } from '@supabase/functions-js';
+import { createClient } from '@supabase/supabase-js';
 import { settings } from '../config/settings';
 import { invokeFunction } from './functionCaller';
 
-// Apart from the app's client: a guest need not download that, and no sign-in can expire mid-test.
-const functions = new FunctionsClient(`${settings.supabaseUrl}/functions/v1`, {
-  headers: { apikey: settings.supabaseKey },
+// With `accessToken` set, the SDK creates no auth client, so an expired session cannot block a save.
+const { functions } = createClient(settings.supabaseUrl, settings.supabaseKey, {
+  accessToken: async () => null,
 });
 
 export const callGuest = (input, file) => invokeFunction(functions, 'guest', input, { file });
 
-/** What a link is for. Reading it starts nothing. */
+/** Fetches the assessment summary for `token`. Read-only: it creates no attempt. */
 export const openLink = (token) => callGuest({ action: 'open', token });

@@ -16,7 +16,8 @@ export const colors = {
   chosen: '#48301F',
   line: 'rgba(255, 255, 255, 0.12)',
   scrim: 'rgba(8, 9, 12, 0.72)',
-  clear: 'transparent',
+  // Not 'transparent': Android treats a text colour of 0x00000000 as unset and draws black.
+  clear: 'rgba(255, 255, 255, 0)',
 };
 
 /** Three rising steps and a dot, in a 100 × 100 box. */

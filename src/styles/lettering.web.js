@@ -5,6 +5,8 @@ export const fontFamilies = {
   code: 'ui-monospace, Menlo, Consolas, monospace',
 };
 
+export const minDisplayLineHeightRatio = 1;
+
 /** In rem, so that text follows the browser's text size. */
 export const textSize = (points, maxScale) =>
   maxScale ? `min(${points / 16}rem, ${points * maxScale}px)` : `${points / 16}rem`;

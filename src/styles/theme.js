@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors } from './brand';
-import { fontFamilies, textSize } from './lettering';
+import { fontFamilies, minDisplayLineHeightRatio, textSize } from './lettering';
 
 export { colors };
 
@@ -20,6 +20,7 @@ export const shadows = {
   gold: '0 0 14px rgba(255, 217, 63, 0.2)',
   halo: '0 28px 56px rgba(255, 150, 50, 0.24)',
   float: '0 8px 24px rgba(0, 0, 0, 0.45)',
+  vignette: `inset 0 0 96px 8px ${colors.canvas}`,
 };
 
 export const space = { xs: 4, sm: 8, gap: 12, md: 16, edge: 20, lg: 24, xl: 32, xxl: 48 };
@@ -33,34 +34,38 @@ export const motion = { durationMs: 280, risePx: 12 };
 /** Wide capitals that would outgrow a narrow screen or their ring. All other text scales in full. */
 export const maxTextScale = { hero: 1, title: 1.35, header: 1.2, score: 1.15 };
 
-const face = (family, points, leading, rest, maxScale) => ({
-  fontFamily: fontFamilies[family],
-  fontSize: textSize(points, maxScale),
-  lineHeight: textSize(leading, maxScale),
-  ...rest,
-});
+function createTextStyle(family, fontSize, lineHeight, extraStyle, maxScale) {
+  const minLineHeight = family === 'display' ? Math.ceil(fontSize * minDisplayLineHeightRatio) : 0;
+  return {
+    fontFamily: fontFamilies[family],
+    fontSize: textSize(fontSize, maxScale),
+    lineHeight: textSize(Math.max(lineHeight, minLineHeight), maxScale),
+    ...extraStyle,
+  };
+}
+
 const capitals = (letterSpacing) => ({ textTransform: 'uppercase', letterSpacing });
 
 export const type = {
   // A logo, so it keeps its size when text grows.
   wordmark: { fontFamily: fontFamilies.display, fontSize: 46, lineHeight: 60, ...capitals(0) },
-  hero: face('display', 44, 56, capitals(0), maxTextScale.hero),
-  title: face('display', 24, 30, capitals(0), maxTextScale.title),
-  figure: face('display', 22, 28),
-  header: face('display', 19, 26, capitals(1), maxTextScale.header),
-  score: face('display', 15, 20, null, maxTextScale.score),
-  section: face('display', 16, 22, capitals(0.8)),
-  button: face('display', 15, 20, capitals(0.8)),
-  question: face('heavy', 22, 29),
-  heading: face('heavy', 19, 25),
-  value: face('heavy', 16, 22),
-  chip: face('heavy', 13, 18),
-  label: face('heavy', 12, 16, capitals(0.8)),
-  tab: face('heavy', 11, 15),
-  body: face('plain', 16, 22),
-  caption: face('plain', 14, 19),
-  small: face('plain', 12, 16),
-  code: face('code', 14, 22),
+  hero: createTextStyle('display', 44, 56, capitals(0), maxTextScale.hero),
+  title: createTextStyle('display', 24, 30, capitals(0), maxTextScale.title),
+  figure: createTextStyle('display', 22, 28),
+  header: createTextStyle('display', 19, 26, capitals(1), maxTextScale.header),
+  score: createTextStyle('display', 15, 20, null, maxTextScale.score),
+  section: createTextStyle('display', 16, 22, capitals(0.8)),
+  button: createTextStyle('display', 15, 20, capitals(0.8)),
+  question: createTextStyle('heavy', 22, 29),
+  heading: createTextStyle('heavy', 19, 25),
+  value: createTextStyle('heavy', 16, 22),
+  chip: createTextStyle('heavy', 13, 18),
+  label: createTextStyle('heavy', 12, 16, capitals(0.8)),
+  tab: createTextStyle('heavy', 11, 15),
+  body: createTextStyle('plain', 16, 22),
+  caption: createTextStyle('plain', 14, 19),
+  small: createTextStyle('plain', 12, 16),
+  code: createTextStyle('code', 14, 22),
 };
 
 export const paperTheme = {

@@ -2,10 +2,17 @@
 export const countOf = (count, one, many = `${one}s`) =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
-export const firstNameOf = (name) => name.trim().split(/\s+/)[0];
+const LEADING_HONORIFICS = /^((dr|prof|mr|mrs|ms|mx|miss|rev)\.?\s+)+/i;
+
+function splitName(name) {
+  return name.trim().replace(LEADING_HONORIFICS, '').split(/\s+/);
+}
+
+/** "Mei" for "Dr. Mei Tanaka". */
+export const getFirstName = (name) => splitName(name)[0];
 
 /** "AO" for Amara Okafor, "OF" for Oak & Field. */
-export function initialsOf(name) {
-  const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+export function getInitials(name) {
+  const letters = splitName(name).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return [letters.shift(), letters.pop()].join('').toUpperCase();
 }

@@ -12,6 +12,7 @@ create table public.interview_slots (
   place text not null default '',
   notes text not null default '',
   status public.slot_status not null default 'scheduled',
+  status_changed_at timestamptz not null default now(),
   -- Calendar apps replace an imported event when its file has a higher number.
   revision integer not null default 0,
   created_at timestamptz not null default now()
@@ -36,6 +37,7 @@ begin
     <> (old.type, old.starts_at, old.duration_min, old.place, old.status) then
     new.revision := old.revision + 1;
   end if;
+  if new.status <> old.status then new.status_changed_at := now(); end if;
   return new;
 end $$;
 create trigger check_slot before insert or update on public.interview_slots
@@ -49,7 +51,7 @@ select slot.id, slot.recruiter_id, slot.application_id, slot.starts_at,
       'id', slot.id, 'applicationId', slot.application_id, 'candidateName', candidate.name,
       'candidateEmail', candidate.email, 'jobTitle', (select title from public.jobs where id = application.job_id),
       'type', slot.type, 'startsAt', slot.starts_at, 'durationMin', slot.duration_min, 'place', slot.place,
-      'notes', slot.notes, 'status', slot.status, 'revision', slot.revision)
+      'notes', slot.notes, 'status', slot.status, 'revision', slot.revision, 'stage', application.stage)
     from public.applications application join public.users candidate on candidate.id = application.candidate_id
     where application.id = slot.application_id
   ) as card
@@ -66,7 +68,8 @@ select slot.id, application.candidate_id, slot.application_id, slot.starts_at,
   jsonb_build_object(
     'id', slot.id, 'applicationId', slot.application_id, 'jobTitle', job.title,
     'employerName', recruiter.employer_name, 'type', slot.type, 'startsAt', slot.starts_at,
-    'durationMin', slot.duration_min, 'place', slot.place, 'status', slot.status, 'revision', slot.revision
+    'durationMin', slot.duration_min, 'place', slot.place, 'status', slot.status, 'revision', slot.revision,
+    'statusChangedAt', slot.status_changed_at
   ) as card
 from public.interview_slots slot
 join public.applications application on application.id = slot.application_id

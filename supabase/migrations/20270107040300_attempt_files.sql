@@ -1,5 +1,5 @@
 insert into storage.buckets (id, name, public, file_size_limit, allowed_mime_types) values
-  ('answer-audio', 'answer-audio', false, 5242880, '{audio/mp4,audio/webm,audio/ogg,audio/wav}'),
+  ('answer-audio', 'answer-audio', false, 5242880, '{audio/aac,audio/mp4,audio/webm,audio/ogg,audio/wav}'),
   ('identity-photos', 'identity-photos', false, 2097152, '{image/jpeg}'),
   ('face-weights', 'face-weights', false, 10485760, '{application/octet-stream}');
 

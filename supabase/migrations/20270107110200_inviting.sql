@@ -74,9 +74,8 @@ begin
   insert into public.assessment_invites (assessment_id, guest_name, guest_email, extra_minutes)
   select p_assessment_id, max(name), email, p_extra_minutes from unnest(emails, names) person (email, name)
   where email not in (
-    select coalesce(candidate.email, held.guest_email, '') from public.assessment_invites held
-    left join public.users candidate on candidate.id = held.candidate_id
-    where held.assessment_id = p_assessment_id and not held.from_shared_link and held.revoked_at is null
+    select coalesce(existing.email, '') from private.visible_invites existing
+    where existing.assessment_id = p_assessment_id and not existing.from_shared_link and existing.revoked_at is null
   )
   group by email;
   get diagnostics created = row_count;

@@ -109,13 +109,17 @@ begin
   );
 end $$;
 
--- An attempt under way runs to its end, and a slot that is already over stays on record.
+-- An attempt that has started is not affected.
 create function private.cancel_open_invitations(p_application_id uuid) returns void
 language sql set search_path = '' as $$
   update public.interview_requests set cancelled_at = now()
   where application_id = p_application_id and status <> 'submitted' and cancelled_at is null;
   update public.assessment_invites set revoked_at = now()
   where application_id = p_application_id and started_at is null and revoked_at is null;
+$$;
+
+create function private.cancel_upcoming_slots(p_application_id uuid) returns void
+language sql set search_path = '' as $$
   update public.interview_slots set status = 'cancelled'
   where application_id = p_application_id and status = 'scheduled'
     and starts_at + make_interval(mins => duration_min) > now();
@@ -145,8 +149,11 @@ begin
 
   if p_to = 'Interviewing' then
     interview := private.request_interview(application, p_questions, p_due_at);
+  elsif p_to = 'Hired' then
+    perform private.cancel_open_invitations(application.id);
   elsif p_to = 'Rejected' then
     perform private.cancel_open_invitations(application.id);
+    perform private.cancel_upcoming_slots(application.id);
   elsif p_to = 'Assessment' and p_assessment_id is not null then
     invite := private.invite_applicant(application, p_assessment_id);
   elsif p_to = 'Assessment' and (p_from = 'Interviewing' or not exists (

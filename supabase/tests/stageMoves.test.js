@@ -163,6 +163,19 @@ describe('a move', () => {
     await expect(sendAssessment(recruiter, id, assessmentId)).rejects.toMatchObject({ code: 'rejected' });
   });
 
+  test('to Hired withdraws open invitations and keeps the slot', async () => {
+    await advanceTo(recruiter, id, 'Assessment', { assessmentId });
+    await newSlot(recruiter, id);
+
+    await moveStage(recruiter, id, 'Hired');
+
+    expect(await readApplicant(recruiter, id)).toMatchObject({
+      interviews: [{ cancelled_at: expect.any(String) }],
+      assessments: [{ status: 'expired' }],
+      slots: [{ status: 'scheduled' }],
+    });
+  });
+
   test('with bad input is refused by its cause', async () => {
     await advanceTo(recruiter, id, 'Reviewed');
     const refusals = [

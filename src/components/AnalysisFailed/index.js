@@ -1,5 +1,6 @@
 import { mdiAlertCircle } from '@mdi/js';
 import { ANALYSIS_UNAVAILABLE } from '../../domain/engines';
+import { Announcement } from '../Announcement';
 import { Block } from '../Block';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -19,6 +20,7 @@ export function AnalysisFailed({ cause, onRetry, busy }) {
           <Button compact kind="second" label="Retry" busy={busy} onPress={onRetry} />
         </Row>
       )}
+      <Announcement message={ANALYSIS_UNAVAILABLE} />
     </Block>
   );
 }

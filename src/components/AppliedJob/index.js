@@ -1,5 +1,5 @@
 import { mdiBriefcaseOffOutline } from '@mdi/js';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 import { Disc } from '../Disc';
 import { ListRow } from '../ListRow';
 
@@ -7,7 +7,7 @@ import { ListRow } from '../ListRow';
 export function AppliedJob({ application: { jobId, jobTitle, employerName }, onPress }) {
   return jobId ? (
     <ListRow
-      leading={<Disc plain text={initialsOf(employerName)} />}
+      leading={<Disc plain text={getInitials(employerName)} />}
       title={jobTitle}
       subtitle={employerName}
       onPress={onPress}

@@ -1,19 +1,29 @@
-import { mdiCheckCircle, mdiCloudUpload, mdiLockOutline } from '@mdi/js';
+import { mdiCheckCircle, mdiCloudUpload, mdiFileAlertOutline, mdiLockOutline } from '@mdi/js';
 import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
 /** Takes what useApply returns. */
-export function ApplyFooter({ state, busy, error, onApply, onView, onRetry }) {
+export function ApplyFooter({ state, busy, error, isResumeMissing, onApply, onAddResume, onView, onRetry }) {
   switch (state) {
     case 'open':
       return (
         <>
           <ErrorNotice error={error} />
-          <Text variant="small" center>
-            Sends your profile, resume and intro video
-          </Text>
+          {isResumeMissing ? (
+            <Notice
+              tinted
+              icon={mdiFileAlertOutline}
+              title="No resume yet"
+              message="It cannot be added after you apply."
+              action={{ label: 'Add', spokenLabel: 'Add a resume', onPress: onAddResume }}
+            />
+          ) : (
+            <Text variant="small" center>
+              Sends your profile, resume and intro video
+            </Text>
+          )}
           <Button label="Apply" busy={busy} onPress={onApply} />
         </>
       );

@@ -1,5 +1,5 @@
 import { mdiCalendarMonth } from '@mdi/js';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '../../styles/theme';
@@ -9,39 +9,52 @@ import { inputFrame, Labelled } from '../Labelled';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
 
-// Android asks for the day and then the time; iOS shows both at once until it is folded away.
-const NEXT_MODE = { date: 'time', time: null, datetime: 'datetime' };
+// Uses the imperative API because the component API resets an open dialog on every re-render.
+function openAndroidDialogs({ value, minimumDate, onValueChange }) {
+  DateTimePickerAndroid.open({
+    mode: 'date',
+    value,
+    minimumDate,
+    onValueChange(event, date) {
+      onValueChange(event, date);
+      DateTimePickerAndroid.open({ mode: 'time', value: date, onValueChange });
+    },
+  });
+}
 
 /** `value` and `onChange` use ISO strings; `earliest` is a Date. */
 export function DateTimeField({ label, value, onChange, earliest, error, hint }) {
-  const [mode, setMode] = useState(null);
-  const firstMode = Platform.OS === 'ios' ? 'datetime' : 'date';
+  const [isInlinePickerOpen, setInlinePickerOpen] = useState(false);
+  const pickerProps = {
+    value: new Date(value),
+    minimumDate: earliest,
+    onValueChange: (_event, date) => onChange(date.toISOString()),
+  };
+
+  function togglePicker() {
+    if (Platform.OS === 'android') openAndroidDialogs(pickerProps);
+    else setInlinePickerOpen(!isInlinePickerOpen);
+  }
+
   return (
     <Labelled label={label} error={error} hint={hint}>
       <Touch
         label={`${label}: ${formatMoment(value)}`}
-        onPress={() => setMode(mode ? null : firstMode)}
-        style={inputFrame({ isFocused: Boolean(mode), error })}
+        onPress={togglePicker}
+        style={inputFrame({ isFocused: isInlinePickerOpen, error })}
       >
         <Text variant="value" grow>
           {formatMoment(value)}
         </Text>
         <Icon path={mdiCalendarMonth} />
       </Touch>
-      {mode && (
+      {isInlinePickerOpen && (
         <DateTimePicker
-          key={mode}
-          mode={mode}
-          display={mode === 'datetime' ? 'inline' : 'default'}
+          mode="datetime"
+          display="inline"
           themeVariant="dark"
           accentColor={colors.gold}
-          value={new Date(value)}
-          minimumDate={earliest}
-          onValueChange={(_event, date) => {
-            setMode(NEXT_MODE[mode]);
-            onChange(date.toISOString());
-          }}
-          onDismiss={() => setMode(null)}
+          {...pickerProps}
         />
       )}
     </Labelled>

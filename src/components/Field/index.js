@@ -40,6 +40,8 @@ export function Field({
           keyboardAppearance="dark"
           placeholderTextColor={colors.muted}
           cursorColor={colors.gold}
+          // iOS scrolls a multiline input above the keyboard only if the input does not scroll itself.
+          scrollEnabled={!input.multiline}
           secureTextEntry={kind === 'password' && !isRevealed}
           onFocus={() => setFocused(true)}
           onBlur={() => {

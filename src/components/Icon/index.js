@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
 import { colors } from '../../styles/theme';
+import { Path, Svg } from '../Svg';
 
 /** `path` is an import from @mdi/js. */
 export function Icon({ path, size = 24, tone = 'text' }) {

@@ -37,7 +37,7 @@ export function InvitationCard({ invitation, submission, onOpen }) {
       <ListRow
         leading={<Disc icon={icon} />}
         title={title}
-        subtitle={dotted(invitation.employerName, extent)}
+        subtitle={dotted(invitation.jobTitle, invitation.employerName, extent)}
       />
       <Row spread wrap>
         <Badge {...(submission ? uploadBadge(submission) : dueBadge(invitation.dueAt))} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../styles/theme';
+import { Announcement } from '../Announcement';
 import { Text } from '../Text';
 
 /** A control with its label above, and its error or hint below. */
@@ -22,6 +23,7 @@ export function Labelled({ label, error, hint, grow, children }) {
           {error || hint}
         </Text>
       ) : null}
+      <Announcement message={error} />
     </View>
   );
 }

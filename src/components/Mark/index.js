@@ -1,5 +1,5 @@
-import { Circle, G, Rect } from 'react-native-svg';
 import { colors, markShapes } from '../../styles/brand';
+import { Circle, G, Rect } from '../Svg';
 import { WarmPaint } from '../WarmPaint';
 
 export function Mark({ size = 84, onWarm }) {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radius, space, tints } from '../../styles/theme';
+import { Announcement } from '../Announcement';
 import { Block } from '../Block';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -18,6 +19,7 @@ export function Notice({ icon, tone = 'gold', title, message, action, tinted }) 
         subtitle={message}
         action={action && <Button compact kind="second" {...action} />}
       />
+      {tone !== 'info' && <Announcement message={title} />}
     </Block>
   );
 }

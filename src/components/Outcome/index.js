@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
 import { colors, radius, space } from '../../styles/theme';
 import { Column } from '../Column';
+import { Path } from '../Svg';
 import { Text } from '../Text';
 import { WarmPaint } from '../WarmPaint';
 

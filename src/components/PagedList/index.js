@@ -2,6 +2,7 @@ import { FlatList } from 'react-native';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { Empty } from '../Empty';
+import { PullToRefresh } from '../PullToRefresh';
 import { ReadStatus } from '../ReadStatus';
 import { screenContent } from '../Screen';
 
@@ -18,6 +19,7 @@ export function PagedList({ query, noun, header, empty, renderRow }) {
       renderItem={({ item }) => renderRow(item)}
       initialNumToRender={6}
       keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       contentContainerStyle={screenContent}
       onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
       onEndReachedThreshold={1}

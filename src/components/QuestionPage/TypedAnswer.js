@@ -53,8 +53,8 @@ export function TypedAnswer({ question, value, onChange, locked }) {
 const styles = StyleSheet.create({
   box: {
     flexGrow: 1,
-    flexBasis: 0,
-    minHeight: 140,
+    // Yoga ignores flexBasis inside a ScrollView, so only a height stops the input growing with its text.
+    height: 140,
     padding: space.md,
     borderWidth: 2,
     borderRadius: radius.area,

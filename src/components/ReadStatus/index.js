@@ -1,21 +1,25 @@
 import { mdiCloudOffOutline } from '@mdi/js';
 import { formatRecent } from '../../utils/time';
+import { Empty } from '../Empty';
 import { ErrorNotice } from '../ErrorNotice';
 import { Notice } from '../Notice';
 import { Skeleton } from '../Skeleton';
 
-/** A query's state when it is not simply fine: loading, failed, or showing a saved copy of its `noun`. */
-export function ReadStatus({ query, noun = 'a copy', rows }) {
+/** Renders a query's loading, error or offline state. `noun` names the cached data; `onBack` leaves a deleted record. */
+export function ReadStatus({ query, noun = 'a copy', rows, onBack }) {
   const { data, error, dataUpdatedAt, isFetching: busy, refetch } = query;
   if (!error) return data === undefined ? <Skeleton rows={rows} /> : null;
-  const showing = data === undefined ? undefined : `Showing ${noun} from ${formatRecent(dataUpdatedAt)}`;
+  if (error.code === 'not_found') {
+    return <Empty message={error.message} action={onBack && { label: 'Go back', onPress: onBack }} />;
+  }
+  const cacheMessage = data === undefined ? undefined : `Showing ${noun} from ${formatRecent(dataUpdatedAt)}`;
   if (error.code !== 'offline')
-    return <ErrorNotice error={error} message={showing} busy={busy} onRetry={refetch} />;
+    return <ErrorNotice error={error} message={cacheMessage} busy={busy} onRetry={refetch} />;
   return (
     <Notice
       icon={mdiCloudOffOutline}
       title="You are offline"
-      message={showing ?? 'Check your connection'}
+      message={cacheMessage ?? 'Check your connection'}
       action={{ label: 'Retry', busy, onPress: refetch }}
     />
   );

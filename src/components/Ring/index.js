@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Circle, G } from 'react-native-svg';
 import { colors } from '../../styles/theme';
 import { Spin } from '../Motion';
+import { Circle, G } from '../Svg';
 import { WarmPaint } from '../WarmPaint';
 
 const SPINNING_SHARE = 0.3;

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { detectCurrency } from '../../domain/salary';
 import { textSize } from '../../styles/lettering';
 import { ChipGroup } from '../ChipGroup';
 import { FormField } from '../FormField';
@@ -11,19 +12,25 @@ const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'].map((code) => ({ value: code, la
 const ANY = { value: '', label: 'Any' };
 const OTHER = { value: 'other', label: 'Other' };
 
-// The keyboard has letters, because people type "50k".
-const AmountField = ({ name, bound }) => (
-  <View style={styles.amount}>
-    <FormField
-      hideLabel
-      name={name}
-      label={`${bound} salary`}
-      placeholder={bound}
-      kind="verbatim"
-      maxLength={24}
-    />
-  </View>
-);
+// Uses the text keyboard, because amounts such as "50k" and "€50,000" are valid.
+function AmountField({ name, bound }) {
+  const { setValues } = useFormikContext();
+  const updateAmount = (text) =>
+    setValues((values) => ({ ...values, [name]: text, currency: detectCurrency(text, values.currency) }));
+  return (
+    <View style={styles.amount}>
+      <FormField
+        hideLabel
+        name={name}
+        label={`${bound} salary`}
+        placeholder={bound}
+        kind="verbatim"
+        maxLength={24}
+        onChangeText={updateAmount}
+      />
+    </View>
+  );
+}
 
 /** The enclosing Formik form's `salaryMin`, `salaryMax` and `currency`. */
 export function SalaryFields({ label, hint, allowsAnyCurrency, children }) {

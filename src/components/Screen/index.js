@@ -2,12 +2,13 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../styles/theme';
 import { Rise } from '../Motion';
+import { PullToRefresh } from '../PullToRefresh';
 
 /**
- * A header and a footer that stay put, around content that scrolls, in a readable column.
- * With `scroll={false}` the content brings its own list, padded with `screenContent`.
+ * A fixed header and footer around scrollable content. `onRefresh` enables pull-to-refresh.
+ * With `scroll={false}`, `children` must provide their own list, styled with `screenContent`.
  */
-export function Screen({ header, footer, scroll = true, scrollRef, children }) {
+export function Screen({ header, footer, scroll = true, scrollRef, onRefresh, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.window}>
@@ -23,6 +24,7 @@ export function Screen({ header, footer, scroll = true, scrollRef, children }) {
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
             contentContainerStyle={screenContent}
           >
             {children}

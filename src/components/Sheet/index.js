@@ -8,14 +8,19 @@ import { IconButton } from '../IconButton';
 import { Rise } from '../Motion';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { ToastLayer } from '../ToastLayer';
+import { useModalVisibility } from './useModalVisibility';
 
-/** A dialog at the foot of the window, shown while it is mounted. Unlike Paper's, it holds the keyboard focus. */
+/** A bottom sheet that is open while mounted. Unlike Paper's Dialog, it traps keyboard focus. */
 export function Sheet({ title, onClose, footer, children }) {
   const { top } = use(SafeAreaInsetsContext);
   // A sheet covers the tab bar, so it needs the window's inset and not the screen's.
   const bottom = initialWindowMetrics?.insets.bottom ?? 0;
+  const isVisible = useModalVisibility();
   return (
     <Modal
+      visible={isVisible}
+      supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -41,6 +46,7 @@ export function Sheet({ title, onClose, footer, children }) {
           {footer ? <Column style={styles.footer}>{footer}</Column> : null}
         </Rise>
       </KeyboardAvoidingView>
+      <ToastLayer />
     </Modal>
   );
 }

@@ -1,8 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { ThemeProvider } from 'react-native-paper';
+import { ThemeWrapper } from '../../../dev/testing/ThemeWrapper';
 import { SkillsInput } from '.';
-import { paperTheme } from '../../styles/theme';
 
 function renderInput(max) {
   const onChange = jest.fn();
@@ -11,11 +10,7 @@ function renderInput(max) {
     onChange.mockImplementation(setSkills);
     return <SkillsInput value={skills} onChange={onChange} max={max} />;
   }
-  render(
-    <ThemeProvider theme={paperTheme}>
-      <Form />
-    </ThemeProvider>,
-  );
+  render(<Form />, { wrapper: ThemeWrapper });
   return onChange;
 }
 

@@ -1,25 +1,35 @@
 import { StyleSheet } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
 import { colors, maxTextScale } from '../../styles/theme';
+import { BaseText } from './BaseText';
 
 const HEADING_LEVELS = { header: 1, title: 2, section: 2 };
 const MUTED_VARIANTS = new Set(['caption', 'small', 'label']);
 
-/** `variant` is a key of the theme's type, and `tone` a key of its colours. */
+/** `variant` is a key of the theme's `type`, and `tone` a key of its `colors`. */
 export function Text({ variant = 'body', tone, center, grow, style, ...rest }) {
-  const level = HEADING_LEVELS[variant];
-  const color = colors[tone ?? (MUTED_VARIANTS.has(variant) ? 'muted' : 'text')];
+  const headingLevel = HEADING_LEVELS[variant];
+  const defaultTone = MUTED_VARIANTS.has(variant) ? 'muted' : 'text';
   return (
-    <PaperText
+    <BaseText
       variant={variant}
       maxFontSizeMultiplier={maxTextScale[variant]}
-      role={level && 'heading'}
-      aria-level={level}
-      style={[styles.text, { color }, center && styles.center, grow && styles.grow, style]}
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      style={[
+        styles.text,
+        toneStyles[tone ?? defaultTone],
+        center && styles.center,
+        grow && styles.grow,
+        style,
+      ]}
       {...rest}
     />
   );
 }
+
+const toneStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -1,6 +1,6 @@
 import { useId } from 'react';
-import { Defs, LinearGradient, Stop, Svg } from 'react-native-svg';
 import { colors } from '../../styles/theme';
+import { Defs, LinearGradient, Stop, Svg } from '../Svg';
 
 /** A square drawing. `children` gets the warm gradient, to use as a fill or a stroke. */
 export function WarmPaint({ size, box = size, children }) {

@@ -1,25 +1,34 @@
 import { settings } from '../../config/settings';
 import { withoutPersonalData } from './withoutPersonalData';
 
-let started;
+let sentryPromise;
 
-async function loadSentry() {
-  const Sentry = await import('@sentry/react-native');
-  Sentry.init({
+async function importAndInitSentry() {
+  const { captureException, init } = await import('./sentrySdk');
+  init({
     dsn: settings.sentryDsn,
     sendDefaultPii: false,
     enableAutoSessionTracking: false,
     maxBreadcrumbs: 0,
     beforeSend: withoutPersonalData,
   });
-  return Sentry;
+  return { captureException };
 }
 
-/** Loads Sentry if a DSN is set. A failed download is tried again by the next call. */
-export async function startCrashReports() {
-  if (!settings.sentryDsn) return undefined;
-  started ??= loadSentry().catch(() => (started = undefined));
-  return started;
+/** Initialises Sentry once. Resolves to `{ captureException }`, or to null if no DSN is set or the download fails. */
+export async function loadSentry() {
+  if (!settings.sentryDsn) return null;
+  sentryPromise ??= importAndInitSentry();
+  try {
+    return await sentryPromise;
+  } catch {
+    // The next call retries the download.
+    sentryPromise = undefined;
+    return null;
+  }
 }
 
-export const reportCrash = async (error) => (await startCrashReports())?.captureException(error);
+export async function reportCrash(error) {
+  const sentry = await loadSentry();
+  sentry?.captureException(error);
+}

@@ -1,6 +1,7 @@
 import { mdiCalendarCheck, mdiCalendarClock, mdiCalendarRemove, mdiCheck, mdiEmailOutline } from '@mdi/js';
 import { wasLate } from '../../domain/invitations';
 import { dotted } from '../../utils/dotted';
+import { formatMoment } from '../../utils/time';
 
 const WORDS = {
   interview: { invited: 'Video interview requested', submitted: 'Video interview submitted' },
@@ -27,9 +28,14 @@ function invitationEvents(invitation) {
   ].filter(({ at }) => at);
 }
 
-/** StageHistory's entries for all that has happened to an application, or is booked. */
-export const eventsOf = ({ history, invitations, slots }) => [
+function createSlotEvent({ status, statusChangedAt, startsAt, place }) {
+  const detail = dotted(`For ${formatMoment(startsAt)}`, status === 'scheduled' && place);
+  return { ...SLOTS[status], at: statusChangedAt, detail };
+}
+
+/** Builds StageHistory's entries from an application's stage history, invitations and slots. */
+export const createTimelineEvents = ({ history, invitations, slots }) => [
   ...history.map((entry, place) => (place === 0 ? { ...entry, title: 'Applied' } : entry)),
   ...invitations.flatMap(invitationEvents),
-  ...slots.map(({ status, startsAt, place }) => ({ ...SLOTS[status], at: startsAt, detail: place })),
+  ...slots.map(createSlotEvent),
 ];

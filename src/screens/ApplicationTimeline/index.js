@@ -10,7 +10,7 @@ import { isOpenInvitation } from '../../domain/invitations';
 import { useGo } from '../../hooks/useGo';
 import { useInvitationActions } from '../../hooks/useInvitationActions';
 import { useTimeline } from '../../hooks/useOwnApplications';
-import { eventsOf } from './events';
+import { createTimelineEvents } from './events';
 import { SentFiles } from './SentFiles';
 import { Standing } from './Standing';
 
@@ -33,14 +33,14 @@ export function ApplicationTimeline({ route }) {
   const go = useGo();
   const query = useTimeline(route.params.applicationId);
   return (
-    <Screen header={<TopBar title="Application" onBack={go.back} />}>
-      <Loaded query={query} noun="this application">
+    <Screen onRefresh={query.refetch} header={<TopBar title="Application" onBack={go.back} />}>
+      <Loaded query={query} noun="this application" onBack={go.back}>
         {(application) => (
           <>
             <Standing application={application} />
             <UpNext application={application} />
             <Section title="Timeline">
-              <StageHistory entries={eventsOf(application)} />
+              <StageHistory entries={createTimelineEvents(application)} />
             </Section>
             <SentFiles application={application} />
           </>

@@ -26,7 +26,7 @@ export function AssessmentPreview({ route }) {
           action={{ label: 'Open the wizard', onPress: () => go.replace('AssessmentWizard', params) }}
         />
       ) : (
-        <ReadStatus query={source} />
+        <ReadStatus query={source} onBack={go.back} />
       )}
     </Screen>
   );

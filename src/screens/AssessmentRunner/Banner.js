@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Announcement } from '../../components/Announcement';
 import { Text } from '../../components/Text';
 import { radius, space, tints, type } from '../../styles/theme';
 
@@ -12,6 +13,7 @@ export function Banner({ lead, advice }) {
         </Text>
         {` ${advice}`}
       </Text>
+      <Announcement message={`${lead} ${advice}`} />
     </View>
   );
 }

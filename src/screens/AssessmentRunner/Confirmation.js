@@ -17,8 +17,9 @@ import { receiptFacts, receiptText } from '../../domain/receipt';
 import { useGo } from '../../hooks/useGo';
 import { useAttempt } from '../../hooks/useRunningAttempt';
 import { useShare } from '../../hooks/useShare';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { space } from '../../styles/theme';
-import { countOf, firstNameOf } from '../../utils/words';
+import { countOf, getFirstName } from '../../utils/words';
 import { Banner } from './Banner';
 import { DeletionRequested, DeletionSheet } from './deletion';
 
@@ -48,9 +49,10 @@ export function Confirmation({ run }) {
   const { copy } = useShare();
   const go = useGo();
   const { receipt } = state;
-  if (receipt.deletionRequestedAt) return <DeletionRequested run={run} receipt={receipt} />;
-
   const isAllSent = !state.unsent.length && !state.uploads.length;
+  useUnloadWarning(!isAllSent);
+  if (receipt.deletionRequestedAt) return <DeletionRequested receipt={receipt} />;
+
   const footer = (
     <Column gap="xs">
       <Button
@@ -73,7 +75,7 @@ export function Confirmation({ run }) {
             <Text variant="title" center>
               {headlineOf(receipt)}
             </Text>
-            <WarmText center>{`Thank you, ${firstNameOf(receipt.name)}`}</WarmText>
+            <WarmText center>{`Thank you, ${getFirstName(receipt.name)}`}</WarmText>
           </PageStart>
           <Rule />
           {receiptFacts(receipt).map((fact) => (
@@ -87,9 +89,7 @@ export function Confirmation({ run }) {
           </Text>
         </ResultCard>
       </Column>
-      {isAskingDeletion && (
-        <DeletionSheet run={run} receipt={receipt} onClose={() => setAskingDeletion(false)} />
-      )}
+      {isAskingDeletion && <DeletionSheet receipt={receipt} onClose={() => setAskingDeletion(false)} />}
     </Screen>
   );
 }

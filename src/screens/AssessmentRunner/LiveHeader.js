@@ -1,4 +1,4 @@
-import { mdiAlertCircle, mdiCloudCheck, mdiCloudOffOutline, mdiCloudUpload } from '@mdi/js';
+import { mdiAlertCircle, mdiCloudCheck, mdiCloudOffOutline, mdiCloudUpload, mdiMicrophone } from '@mdi/js';
 import { useEffect, useRef } from 'react';
 import { RunnerHeader } from '../../components/RunnerHeader';
 import { useToast } from '../../context/ToastContext';
@@ -11,6 +11,7 @@ const BADGES = {
   saving: { label: 'Saving…', tone: 'good', icon: mdiCloudUpload },
   uploading: { label: 'Uploading…', tone: 'info', icon: mdiCloudUpload },
   onDevice: { label: 'Saved on this phone', tone: 'gold', icon: mdiCloudOffOutline },
+  recording: { label: 'Recording…', tone: 'gold', icon: mdiMicrophone },
   unsaved: { label: 'Not saved yet', tone: 'bad', icon: mdiAlertCircle },
 };
 
@@ -28,7 +29,7 @@ function useClockNews(secondsLeft, deadline) {
 }
 
 /** The only part of the runner that redraws every second. */
-export function LiveHeader({ run, ...header }) {
+export function LiveHeader({ run, isRecording, ...header }) {
   const toast = useToast();
   const secondsLeft = useSecondsLeft(run);
   const status = useAttempt(run, savingStatusOf);
@@ -37,7 +38,7 @@ export function LiveHeader({ run, ...header }) {
   return (
     <RunnerHeader
       secondsLeft={secondsLeft}
-      badge={BADGES[status]}
+      badge={BADGES[isRecording ? 'recording' : status]}
       onClock={() => toast(timeLeftInWords(secondsLeft))}
       {...header}
     />

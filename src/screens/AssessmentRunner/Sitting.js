@@ -44,7 +44,8 @@ export function Sitting({ run, token }) {
   const question = questions[index];
   const speech = useSpeech({
     recording: useRecording(run, question?.id),
-    onRecorded: (take) => run.record(question.id, take),
+    onRecorded: (take) => run.saveRecording(question.id, take),
+    onCheckpoint: (partialTake) => run.saveRecordingCheckpoint(question.id, partialTake),
   });
 
   useScreenAwake();
@@ -67,6 +68,7 @@ export function Sitting({ run, token }) {
   const header = (
     <LiveHeader
       run={run}
+      isRecording={speech.isRecording}
       step={Math.min(index + 1, questions.length)}
       of={questions.length}
       onOverview={() => setOverviewOpen(true)}

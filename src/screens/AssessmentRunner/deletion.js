@@ -4,11 +4,11 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OutcomeScreen } from '../../components/OutcomeScreen';
 import { DAYS_TO_CANCEL_DELETION, purgeTimeOf } from '../../domain/deletion';
 import { useGo } from '../../hooks/useGo';
-import { useTask } from '../../hooks/useTask';
+import { useCancelGuestDeletion, useRequestGuestDeletion } from '../../hooks/useGuestDeletion';
 import { formatMoment } from '../../utils/time';
 
-export function DeletionSheet({ run, receipt, onClose }) {
-  const requesting = useTask(() => run.requestDeletion().then(onClose));
+export function DeletionSheet({ receipt, onClose }) {
+  const requesting = useRequestGuestDeletion(onClose);
   return (
     <ConfirmSheet
       title="Delete your data?"
@@ -23,8 +23,8 @@ export function DeletionSheet({ run, receipt, onClose }) {
   );
 }
 
-export function DeletionRequested({ run, receipt }) {
-  const cancelling = useTask(run.cancelDeletion);
+export function DeletionRequested({ receipt }) {
+  const cancelling = useCancelGuestDeletion();
   const go = useGo();
   return (
     <OutcomeScreen

@@ -21,6 +21,19 @@ export function QuestionEditor({ form }) {
   const discard = () => form.resetForm({ values: { ...values, editing: null } });
   const close = () => (isSame(editing, fieldsOf(saved ?? { id, type })) ? discard() : setDiscarding(true));
 
+  // Replaces the editor's sheet: on iOS, unmounting two nested Modals at once leaves the outer one presented.
+  if (isDiscarding) {
+    return (
+      <ConfirmSheet
+        title={saved ? 'Discard your changes?' : 'Discard this question?'}
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={discard}
+        onClose={() => setDiscarding(false)}
+      />
+    );
+  }
+
   const footer = (
     <>
       {submitCount > 0 && errors.editing ? (
@@ -46,15 +59,6 @@ export function QuestionEditor({ form }) {
         />
       )}
       <PresetField name="editing.points" label="Points" inputMode="numeric" presets={[1, 2, 5, 10, 20]} />
-      {isDiscarding && (
-        <ConfirmSheet
-          title={saved ? 'Discard your changes?' : 'Discard this question?'}
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={discard}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
     </Sheet>
   );
 }

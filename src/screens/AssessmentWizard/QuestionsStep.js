@@ -7,6 +7,7 @@ import {
   mdiPlus,
   mdiText,
 } from '@mdi/js';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ActionList } from '../../components/ActionList';
 import { Button } from '../../components/Button';
@@ -18,7 +19,6 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { questionKindNames } from '../../data/questionKinds';
 import { fieldsOf, QUESTION_LIMITS, QUESTION_TYPES } from '../../domain/questionForm';
-import { newId } from '../../hooks/useAssessments';
 import { GeneratedNote } from './GeneratedNote';
 import { GenerateSheet } from './GenerateSheet';
 import { QuestionEditor } from './QuestionEditor';
@@ -41,7 +41,7 @@ export function QuestionsStep({ form }) {
   const kinds = QUESTION_TYPES.map((type) => ({
     ...KINDS[type],
     title: questionKindNames[type],
-    onPress: () => form.resetForm({ values: { ...values, editing: fieldsOf({ id: newId(), type }) } }),
+    onPress: () => form.resetForm({ values: { ...values, editing: fieldsOf({ id: randomUUID(), type }) } }),
   }));
 
   function addGenerated({ questions: added, engine, notice }, skills) {

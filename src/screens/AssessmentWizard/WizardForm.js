@@ -30,8 +30,12 @@ function finishLabel({ savedExpiresAt, mode }) {
   return mode === 'invite' ? 'Create assessment' : 'Create link';
 }
 
-export function WizardForm({ title, jobs, draft, startingValues, onPreview }) {
-  const { form, saving, isResumed, stepBack, startOver } = useWizard(draft, startingValues);
+export function WizardForm({ title, jobs, draft, startingValues, onSaved, onPreview }) {
+  const { form, saving, isResumed, linkRemovalPrompt, stepBack, startOver } = useWizard(
+    draft,
+    startingValues,
+    onSaved,
+  );
   const [isStartingOver, setStartingOver] = useState(false);
   const scrollRef = useRef(null);
   const { step } = form.values;
@@ -75,6 +79,14 @@ export function WizardForm({ title, jobs, draft, startingValues, onPreview }) {
         )}
         <Step form={form} jobs={jobs} />
       </Screen>
+      {linkRemovalPrompt && (
+        <ConfirmSheet
+          title="Stop the shared link?"
+          message="With per-candidate invites, the link that you shared starts nothing more. Whoever has started keeps their time."
+          confirmLabel="Save and stop the link"
+          {...linkRemovalPrompt}
+        />
+      )}
       {isStartingOver && (
         <ConfirmSheet
           title="Start over?"

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { ReadStatus } from '../../components/ReadStatus';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -9,7 +10,7 @@ import {
   valuesToReopen,
   withRole,
 } from '../../domain/assessmentDraft';
-import { newId, useAssessment } from '../../hooks/useAssessments';
+import { useAssessment } from '../../hooks/useAssessments';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useGo } from '../../hooks/useGo';
 import { useRecruiterJobs } from '../../hooks/useRecruiterJobs';
@@ -17,7 +18,7 @@ import { WizardForm } from './WizardForm';
 
 export function AssessmentWizard({ route }) {
   const params = route.params ?? {};
-  const { assessmentId, copyOf, jobId, reopen } = params;
+  const { assessmentId, copyOf, jobId, reopen, returnAfterSave } = params;
   const go = useGo();
   const jobs = useRecruiterJobs();
   const source = useAssessment(assessmentId ?? copyOf);
@@ -31,15 +32,20 @@ export function AssessmentWizard({ route }) {
   if (draft.stored === undefined || (source.isEnabled && !source.data) || awaitsJobs) {
     return (
       <Screen header={<TopBar title={title} onBack={go.back} />}>
-        <ReadStatus query={source} />
+        <ReadStatus query={source} onBack={go.back} />
       </Screen>
     );
   }
 
   function startingValues() {
     if (assessmentId) return reopen ? valuesToReopen(source.data) : valuesToEdit(source.data);
-    if (copyOf) return valuesToCopy(source.data, newId());
-    return withRole(newValues(newId()), job ?? { title: '' });
+    if (copyOf) return valuesToCopy(source.data, randomUUID());
+    return withRole(newValues(randomUUID()), job ?? { title: '' });
+  }
+
+  function leaveAfterSave(savedAssessment) {
+    if (returnAfterSave) go.back();
+    else go.to('AssessmentResults', { assessmentId: savedAssessment.id });
   }
 
   return (
@@ -49,6 +55,7 @@ export function AssessmentWizard({ route }) {
       jobs={jobs}
       draft={draft}
       startingValues={startingValues}
+      onSaved={leaveAfterSave}
       onPreview={() => go.to('AssessmentPreview', { ...params, from: 'wizard' })}
     />
   );

@@ -8,13 +8,14 @@ import { useSaveAssessment } from '../../hooks/useAssessments';
 import { useGo } from '../../hooks/useGo';
 
 /** One form for the four steps and the open question, so that a restart returns to the very same place. */
-export function useWizard({ stored, keep, discard }, startingValues) {
+export function useWizard({ stored, keep, discard }, startingValues, onSaved) {
   const go = useGo();
   const toast = useToast();
   const saving = useSaveAssessment();
   const [start, setStart] = useState(startingValues);
   const [initialValues] = useState(() => valuesFrom(stored, start));
   const [isResumed, setResumed] = useState(Boolean(stored));
+  const [isConfirmingLinkRemoval, setConfirmingLinkRemoval] = useState(false);
 
   function show(values) {
     setResumed(false);
@@ -22,12 +23,13 @@ export function useWizard({ stored, keep, discard }, startingValues) {
     form.resetForm({ values });
   }
 
-  async function save(values) {
+  async function saveAssessment(values) {
+    setConfirmingLinkRemoval(false);
     const saved = await saving.mutateAsync(assessmentForm.cast(values)).catch(() => null);
     if (!saved) return;
     await discard();
     toast(values.savedExpiresAt ? 'Changes saved' : 'Assessment created');
-    go.to('AssessmentResults', { assessmentId: saved.id });
+    onSaved(saved);
   }
 
   function keepQuestion({ editing, ...values }) {
@@ -36,13 +38,15 @@ export function useWizard({ stored, keep, discard }, startingValues) {
     show({ ...values, questions, editing: null });
   }
 
-  async function goOn(values) {
+  async function submitStep(values) {
     const { editing, step } = values;
     if (editing) return keepQuestion(values);
-    return step + 1 < stepForms.length ? show({ ...values, step: step + 1 }) : save(values);
+    if (step + 1 < stepForms.length) return show({ ...values, step: step + 1 });
+    const removesSharedLink = start.savedExpiresAt && start.mode !== 'invite' && values.mode === 'invite';
+    return removesSharedLink ? setConfirmingLinkRemoval(true) : saveAssessment(values);
   }
 
-  const form = useFormik({ initialValues, validationSchema: formInView, onSubmit: goOn });
+  const form = useFormik({ initialValues, validationSchema: formInView, onSubmit: submitStep });
   const { values } = form;
 
   useEffect(() => {
@@ -55,7 +59,11 @@ export function useWizard({ stored, keep, discard }, startingValues) {
     form,
     saving,
     isResumed,
-    stepBack: () => (values.step ? show({ ...values, step: values.step - 1 }) : go.back()),
+    linkRemovalPrompt: isConfirmingLinkRemoval && {
+      onConfirm: () => saveAssessment(values),
+      onClose: () => setConfirmingLinkRemoval(false),
+    },
+    stepBack: () => (values.step > start.step ? show({ ...values, step: values.step - 1 }) : go.back()),
     startOver() {
       const fresh = startingValues();
       setStart(fresh);

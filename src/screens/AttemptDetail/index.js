@@ -28,7 +28,7 @@ export function AttemptDetail({ route }) {
   };
   return (
     <Screen key={attemptId} header={<TopBar title="Attempt" onBack={go.back} action={menu} />}>
-      <Loaded query={query} noun="answers">
+      <Loaded query={query} noun="answers" onBack={go.back}>
         {(attempt) => (
           <>
             <Summary attempt={attempt} />

@@ -12,6 +12,7 @@ import { formatSlotHours } from '../../domain/slots';
 import { textSize } from '../../styles/lettering';
 import { colors, radius, size, space } from '../../styles/theme';
 import { formatClock, formatZonedClock } from '../../utils/time';
+import { countOf } from '../../utils/words';
 
 function Appointment({ slot, clashes, onPress }) {
   const isAhead = slot.status === 'scheduled';
@@ -35,6 +36,11 @@ function Appointment({ slot, clashes, onPress }) {
 export function DayHours({ day, slots, onOpen, onSchedule }) {
   return (
     <View>
+      {slots.length > 0 && (
+        <Text variant="caption" style={styles.summary}>
+          {`${countOf(slots.length, 'interview')}, from ${formatZonedClock(slots[0].startsAt)}`}
+        </Text>
+      )}
       {hoursOfDay(day, slots).map(({ start, slots: starting, isFree }) => (
         <View key={start.getTime()} style={styles.hour}>
           <Text variant="label" style={styles.clock}>
@@ -66,6 +72,7 @@ export function DayHours({ day, slots, onOpen, onSchedule }) {
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   hour: { minHeight: size.target, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.line },
   clock: { flexShrink: 0, minWidth: textSize(56), paddingTop: 14, paddingHorizontal: space.sm },
   contents: { flex: 1 },

@@ -13,7 +13,7 @@ import { useGo } from '../../hooks/useGo';
 import { useInvitationActions } from '../../hooks/useInvitationActions';
 import { useCandidateDashboard } from '../../hooks/useOwnApplications';
 import { useProfile } from '../../hooks/useProfile';
-import { firstNameOf } from '../../utils/words';
+import { getFirstName } from '../../utils/words';
 import { ResumePrompt } from './ResumePrompt';
 import { StageCounts } from './StageCounts';
 
@@ -26,9 +26,10 @@ export function CandidateDashboard() {
   const actions = useInvitationActions();
   return (
     <Screen
+      onRefresh={query.refetch}
       header={<TopBar action={{ icon: mdiCog, label: 'Settings', onPress: () => go.to('Settings') }} />}
     >
-      <Text variant="title">{`Hello, ${firstNameOf(name)}`}</Text>
+      <Text variant="title">{`Hello, ${getFirstName(name)}`}</Text>
       <Loaded query={query} noun="your dashboard">
         {({ counts, invitations, slots }) => (
           <>

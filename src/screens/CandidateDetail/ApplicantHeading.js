@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { identityBadge } from '../../domain/identityCheck';
 import { dotted } from '../../utils/dotted';
 import { formatExperience } from '../../utils/experience';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 import { hasIdentityCheck } from './progress';
 
 export function ApplicantHeading({ applicant }) {
@@ -16,7 +16,7 @@ export function ApplicantHeading({ applicant }) {
   return (
     <>
       <Row gap="gap">
-        <Disc size={64} text={initialsOf(applicant.name)} />
+        <Disc size={64} text={getInitials(applicant.name)} />
         <View style={styles.words}>
           <Text variant="question" role="heading" aria-level={2}>
             {applicant.name}

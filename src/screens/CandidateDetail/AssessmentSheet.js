@@ -1,4 +1,5 @@
 import { mdiShieldCheck, mdiTimerOutline } from '@mdi/js';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/Choice';
@@ -46,11 +47,11 @@ export function AssessmentSheet({ applicant, isMove, saving, onConfirm, onClose 
   const query = useAssessmentsToSend(applicant.job_id);
   const [chosenId, choose] = useState(null);
   const choices = query.data && choicesFrom(query.data.rows, applicant.assessments, isMove);
+  const openWizard = () => go.to('AssessmentWizard', { jobId: applicant.job_id, returnAfterSave: '1' });
 
-  function openWizard() {
-    onClose();
-    go.to('AssessmentWizard', { jobId: applicant.job_id });
-  }
+  // The sheet stays mounted under the wizard, so that the stage move resumes when the wizard returns.
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
 
   const footer = choices?.length > 0 && (
     <>

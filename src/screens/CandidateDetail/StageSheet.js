@@ -5,14 +5,14 @@ import { Column } from '../../components/Column';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Disc } from '../../components/Disc';
 import { STAGES } from '../../domain/stages';
-import { firstNameOf } from '../../utils/words';
+import { getFirstName } from '../../utils/words';
 
 const MEANINGS = {
   Pending: 'Not looked at yet',
   Reviewed: 'You have looked at their application',
   Interviewing: 'Asks for a recorded video interview',
   Assessment: 'Sends an assessment that you choose',
-  Hired: 'The job is theirs',
+  Hired: 'The job is theirs. Withdraws their open invitations',
   Rejected: 'Cancels their open invitations and scheduled interviews',
 };
 const STAGES_WITH_AN_INVITATION = ['Interviewing', 'Assessment'];
@@ -31,7 +31,7 @@ export function StageSheet({ applicant, saving, onMove, onContinue, onClose }) {
   return (
     <ConfirmSheet
       title="Move stage"
-      message={`${firstNameOf(name)} is at ${stage}, and sees the new stage at once.`}
+      message={`${getFirstName(name)} is at ${stage}, and sees the new stage at once.`}
       confirmLabel={hasNextStep ? 'Continue' : `Move to ${chosen}`}
       kind={chosen === 'Rejected' ? 'danger' : 'main'}
       busy={saving.isPending}

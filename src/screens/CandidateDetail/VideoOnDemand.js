@@ -6,7 +6,7 @@ import { Disc } from '../../components/Disc';
 import { Touch } from '../../components/Touch';
 import { VideoPlayer } from '../../components/VideoPlayer';
 import { useSignedUrl } from '../../hooks/useSignedUrl';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, shadows, space } from '../../styles/theme';
 import { formatSeconds } from '../../utils/time';
 
 const PlayingContext = createContext(null);
@@ -30,6 +30,12 @@ export function VideoOnDemand({ label, video }) {
 }
 
 const styles = StyleSheet.create({
-  poster: { minHeight: 168, alignItems: 'center', borderRadius: radius.area, backgroundColor: colors.canvas },
+  poster: {
+    minHeight: 168,
+    alignItems: 'center',
+    borderRadius: radius.area,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.vignette,
+  },
   length: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

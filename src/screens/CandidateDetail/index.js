@@ -1,6 +1,5 @@
 import { mdiDotsVertical } from '@mdi/js';
 import { useState } from 'react';
-import { Empty } from '../../components/Empty';
 import { ReadStatus } from '../../components/ReadStatus';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -29,27 +28,23 @@ export function CandidateDetail({ route, navigation }) {
   const applicant = query.data;
   const { value: openTab, Content } = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
   const menu = applicant && { icon: mdiDotsVertical, label: 'More', onPress: () => setMenuOpen(true) };
+
+  function selectTab(tab) {
+    navigation.setParams({ tab });
+    query.refetch();
+  }
+
   return (
     <Screen
+      onRefresh={query.refetch}
       header={<TopBar title="Candidate" onBack={go.back} action={menu} />}
       footer={applicant && <ApplicantActions applicant={applicant} />}
     >
-      <ReadStatus query={query} noun="this applicant" />
-      {applicant === null && (
-        <Empty
-          message="This applicant is no longer available."
-          action={{ label: 'See all candidates', onPress: () => go.to('CandidatePool') }}
-        />
-      )}
+      <ReadStatus query={query} noun="this applicant" onBack={go.back} />
       {applicant && (
         <>
           <ApplicantHeading applicant={applicant} />
-          <Segments
-            label="About this applicant"
-            options={TABS}
-            value={openTab}
-            onChange={(tab) => navigation.setParams({ tab })}
-          />
+          <Segments label="About this applicant" options={TABS} value={openTab} onChange={selectTab} />
           <Content applicant={applicant} />
           {isMenuOpen && <ContactSheet applicant={applicant} onClose={() => setMenuOpen(false)} />}
         </>

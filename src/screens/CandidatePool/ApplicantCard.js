@@ -10,7 +10,7 @@ import { StageBadge } from '../../components/StageBadge';
 import { Text } from '../../components/Text';
 import { dotted } from '../../utils/dotted';
 import { formatExperience } from '../../utils/experience';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 
 /** The list's heading names `leadingEngine`, so a card names its own only when that is another. */
 export function ApplicantCard({ applicant, showsJob, showsFit, leadingEngine, onPress }) {
@@ -19,7 +19,7 @@ export function ApplicantCard({ applicant, showsJob, showsFit, leadingEngine, on
   return (
     <Block onPress={onPress} testID="applicant">
       <ListRow
-        leading={hasFit ? <ScoreRing label="Fit" score={score} /> : <Disc plain text={initialsOf(name)} />}
+        leading={hasFit ? <ScoreRing label="Fit" score={score} /> : <Disc plain text={getInitials(name)} />}
         title={name}
         subtitle={dotted(formatExperience(applicant.experience_years), applicant.location)}
         trailing={<StageBadge stage={applicant.stage} />}

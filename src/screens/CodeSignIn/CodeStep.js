@@ -3,13 +3,19 @@ import { LinkButton } from '../../components/LinkButton';
 import { PromptForm } from '../../components/PromptForm';
 import { useToast } from '../../context/ToastContext';
 import { codeForm } from '../../domain/signInForms';
+import { useGo } from '../../hooks/useGo';
 import { useSignIn } from '../../hooks/useSignIn';
 
 export function CodeStep({ purpose, email, onBack }) {
   const { sendCode, enterCode } = useSignIn();
   const toast = useToast();
-  const sendAgain = (showError) =>
+  const go = useGo();
+  const resendCode = (showError) =>
     sendCode(purpose, email).then(() => toast('A new code is on its way'), showError);
+  // With confirmations enabled, signUp for a registered address reports success and sends no code.
+  const signInLink = purpose === 'confirm' && (
+    <LinkButton label="No code? You may have an account. Sign in" onPress={() => go.replace('SignIn')} />
+  );
   return (
     <PromptForm
       title="Check your mail"
@@ -19,6 +25,7 @@ export function CodeStep({ purpose, email, onBack }) {
       initialValues={{ code: '' }}
       submitLabel="Continue"
       onSubmit={({ code }) => enterCode(purpose, email, code)}
+      below={signInLink}
     >
       {({ submitForm, setStatus }) => (
         <>
@@ -30,7 +37,7 @@ export function CodeStep({ purpose, email, onBack }) {
             autoFocus
             onSubmitEditing={submitForm}
           />
-          <LinkButton label="Send a new code" onPress={() => sendAgain(setStatus)} />
+          <LinkButton label="Send a new code" onPress={() => resendCode(setStatus)} />
         </>
       )}
     </PromptForm>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FormField } from '../../components/FormField';
 import { PromptForm } from '../../components/PromptForm';
 import { emailForm } from '../../domain/signInForms';
@@ -15,24 +14,23 @@ const TITLES = {
 export function CodeSignIn({ route }) {
   const purpose = Object.keys(TITLES).find((known) => known === route.params.purpose) ?? 'sign-in';
   const go = useGo();
-  const { sendCode, carriedEmail, carryEmail } = useSignIn();
-  // Signing up has already sent its code.
-  const [isSent, setSent] = useState(purpose === 'confirm' && Boolean(carriedEmail));
+  const { sendCode, pendingEmail, sentCodePurpose, setPendingEmail } = useSignIn();
 
   async function requestCode({ email }) {
     await sendCode(purpose, email);
-    carryEmail(email);
-    setSent(true);
+    setPendingEmail(email, purpose);
   }
 
-  if (isSent) return <CodeStep purpose={purpose} email={carriedEmail} onBack={() => setSent(false)} />;
+  if (sentCodePurpose === purpose) {
+    return <CodeStep purpose={purpose} email={pendingEmail} onBack={() => setPendingEmail(pendingEmail)} />;
+  }
   return (
     <PromptForm
       title={TITLES[purpose]}
       subtitle="We will e-mail you six digits"
       onBack={go.back}
       schema={emailForm}
-      initialValues={{ email: carriedEmail }}
+      initialValues={{ email: pendingEmail }}
       submitLabel="Send code"
       onSubmit={requestCode}
     >

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { entrySchema } from '../../domain/guestForms';
 import { useMicrophoneCheck } from '../../hooks/useMicrophoneCheck';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { space } from '../../styles/theme';
 import { Briefing } from './Briefing';
 import { DataUseSheet } from './DataUseSheet';
@@ -27,6 +28,7 @@ export function EntryForm({ link, onBack, onStart }) {
   const emailRef = useRef(null);
   const needsIdentity = link.isVerified && !identity;
   const schema = entrySchema(link);
+  useUnloadWarning(opened === 'identity' || identity?.identity === 'consented');
 
   async function goOn(values, { setStatus }) {
     setStatus(null);

@@ -63,7 +63,7 @@ export const ClosedLink = (link) => (
   </OutcomeScreen>
 );
 
-export function AlreadySubmitted({ employerName, submittedAt, onReceipt }) {
+export function AlreadySubmitted({ employerName, submittedAt, deletionRequestedAt, onReceipt }) {
   const opening = useTask(onReceipt);
   const when = submittedAt ? ` ${onDayAt(submittedAt)}` : '';
   return (
@@ -74,7 +74,12 @@ export function AlreadySubmitted({ employerName, submittedAt, onReceipt }) {
       error={opening.error}
     >
       {onReceipt && (
-        <Button kind="second" label="See your receipt" busy={opening.busy} onPress={opening.run} />
+        <Button
+          kind="second"
+          label={deletionRequestedAt ? 'See your deletion request' : 'See your receipt'}
+          busy={opening.busy}
+          onPress={opening.run}
+        />
       )}
       <HomeButton />
     </OutcomeScreen>

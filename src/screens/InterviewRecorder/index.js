@@ -44,7 +44,7 @@ export function InterviewRecorder({ route }) {
   if (!interview) {
     return (
       <Screen header={header}>
-        <ReadStatus query={query} />
+        <ReadStatus query={query} onBack={go.back} />
       </Screen>
     );
   }

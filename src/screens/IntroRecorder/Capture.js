@@ -24,10 +24,10 @@ export function Capture({ header, isApplying, ...events }) {
       <Text variant="caption" center>
         Say who you are, what you do best and what you want next. It goes with every application.
       </Text>
-      <Viewfinder recorder={recorder} />
       <Text variant="small" center>
         {VIDEO_ANALYSIS_NOTICE}
       </Text>
+      <Viewfinder recorder={recorder} />
     </Screen>
   );
 }

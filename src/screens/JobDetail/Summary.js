@@ -13,7 +13,7 @@ import { splitSkills } from '../../domain/jobSearch';
 import { formatSalary, PERIOD_WORDS } from '../../domain/salary';
 import { formatJobPlace } from '../../utils/jobPlace';
 import { formatAgo } from '../../utils/relativeDays';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 
 export function Summary({ job }) {
   const salary = formatSalary({ ...job, salaryPeriod: undefined });
@@ -22,7 +22,7 @@ export function Summary({ job }) {
   return (
     <>
       <ListRow
-        leading={<Disc size={52} text={initialsOf(job.employerName)} />}
+        leading={<Disc size={52} text={getInitials(job.employerName)} />}
         title={job.employerName}
         subtitle={`Posted ${formatAgo(job.publishedAt).toLowerCase()}`}
       />

@@ -21,7 +21,7 @@ export function JobEditor({ route, navigation }) {
   }
 
   if ([draft.stored, lastCurrency.stored].includes(undefined) || (jobId && !query.data)) {
-    return <Screen header={header}>{jobId ? <ReadStatus query={query} /> : null}</Screen>;
+    return <Screen header={header}>{jobId ? <ReadStatus query={query} onBack={go.back} /> : null}</Screen>;
   }
   return (
     <JobForm

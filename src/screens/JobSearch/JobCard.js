@@ -12,7 +12,7 @@ import { useGo } from '../../hooks/useGo';
 import { dotted } from '../../utils/dotted';
 import { formatJobPlace } from '../../utils/jobPlace';
 import { formatAgo } from '../../utils/relativeDays';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 
 const SKILLS_SHOWN = 3;
 
@@ -22,7 +22,7 @@ export const JobCard = memo(function JobCard({ job, ownSkills }) {
   return (
     <Block onPress={() => go.to('JobDetail', { jobId: job.id })}>
       <ListRow
-        leading={<Disc plain text={initialsOf(job.employerName)} />}
+        leading={<Disc plain text={getInitials(job.employerName)} />}
         title={job.title}
         subtitle={dotted(job.employerName, formatJobPlace(job))}
       />

@@ -9,7 +9,7 @@ import { TopBar } from '../../components/TopBar';
 import { canRefer } from '../../domain/referrals';
 import { useAccount } from '../../hooks/useAccount';
 import { useGo } from '../../hooks/useGo';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 
 export function Menu() {
   const go = useGo();
@@ -25,7 +25,7 @@ export function Menu() {
     <Screen header={<TopBar title="Menu" />}>
       <Block>
         <ListRow
-          leading={<Disc text={initialsOf(account.name)} size={64} />}
+          leading={<Disc text={getInitials(account.name)} size={64} />}
           title={account.name}
           subtitle={account.employer_name}
         />

@@ -8,7 +8,7 @@ import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../hooks/useAccount';
 import { useGo } from '../../hooks/useGo';
 import { useProfile } from '../../hooks/useProfile';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 import { AboutYou } from './AboutYou';
 import { IntroVideo } from './IntroVideo';
 import { Resume } from './Resume';
@@ -21,7 +21,7 @@ export function ProfileResume() {
   return (
     <Screen header={<TopBar title="Profile" action={settings} />}>
       <Column center gap="sm">
-        <Disc text={initialsOf(name)} size={72} />
+        <Disc text={getInitials(name)} size={72} />
         <Text variant="question" center>
           {name}
         </Text>

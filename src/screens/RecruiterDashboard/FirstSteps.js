@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useGo } from '../../hooks/useGo';
 import { space } from '../../styles/theme';
-import { firstNameOf } from '../../utils/words';
+import { getFirstName } from '../../utils/words';
 
 function Step({ icon, screen, isDone, title, subtitle }) {
   const go = useGo();
@@ -33,7 +33,7 @@ export function FirstSteps({ hasPosted, hasAssessments }) {
       {!hasPosted && (
         <Column center gap="sm" style={styles.welcome}>
           <Mark size={64} />
-          <Text variant="title" center>{`Welcome, ${firstNameOf(name)}`}</Text>
+          <Text variant="title" center>{`Welcome, ${getFirstName(name)}`}</Text>
           <Text tone="muted" center>
             Your applicants and interviews will gather here.
           </Text>

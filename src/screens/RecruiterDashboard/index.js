@@ -34,7 +34,10 @@ export function RecruiterDashboard() {
   const query = useRecruiterDashboard();
   const [isCreating, setCreating] = useState(false);
   return (
-    <Screen header={<TopBar action={{ icon: mdiPlus, label: 'Create', onPress: () => setCreating(true) }} />}>
+    <Screen
+      onRefresh={query.refetch}
+      header={<TopBar action={{ icon: mdiPlus, label: 'Create', onPress: () => setCreating(true) }} />}
+    >
       <Loaded query={query} noun="your dashboard" rows={5}>
         {(dashboard) => <Overview dashboard={dashboard} />}
       </Loaded>

@@ -1,4 +1,5 @@
 import { mdiContentCopy, mdiShareVariant } from '@mdi/js';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Empty } from '../../components/Empty';
@@ -31,7 +32,7 @@ function Referrals({ code, referrals }) {
   return (
     <>
       <ResultCard tag="Your code">
-        <Text variant="title" center selectable>
+        <Text variant="question" center selectable style={styles.code}>
           {code}
         </Text>
         <Text variant="caption" center>
@@ -75,3 +76,7 @@ export function ReferEarn() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { letterSpacing: 5 },
+});

@@ -8,9 +8,9 @@ import { useSignIn } from '../../hooks/useSignIn';
 
 export function SignIn() {
   const go = useGo();
-  const { signInWithPassword, carryEmail } = useSignIn();
+  const { signInWithPassword, setPendingEmail } = useSignIn();
   function askForCode(purpose, email) {
-    carryEmail(email);
+    setPendingEmail(email);
     go.to('CodeSignIn', { purpose });
   }
   return (

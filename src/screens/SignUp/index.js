@@ -7,10 +7,10 @@ import { useSignIn } from '../../hooks/useSignIn';
 
 export function SignUp() {
   const go = useGo();
-  const { signUp, carryEmail } = useSignIn();
+  const { signUp, setPendingEmail } = useSignIn();
   async function createLogin(login) {
     if (await signUp(login)) return;
-    carryEmail(login.email);
+    setPendingEmail(login.email, 'confirm');
     go.to('CodeSignIn', { purpose: 'confirm' });
   }
   return (

@@ -5,7 +5,7 @@ import { Disc } from '../../components/Disc';
 import { ListRow } from '../../components/ListRow';
 import { PickerField } from '../../components/PickerField';
 import { dotted } from '../../utils/dotted';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 import { ApplicantSheet } from './ApplicantSheet';
 
 /** Whom the interview is with, and for which job. */
@@ -23,7 +23,7 @@ export function ApplicantPicker({ isFixed }) {
     return (
       <Block>
         <ListRow
-          leading={<Disc text={initialsOf(candidateName)} />}
+          leading={<Disc text={getInitials(candidateName)} />}
           title={candidateName}
           subtitle={jobTitle}
         />

@@ -9,7 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { usePool } from '../../hooks/usePool';
 import { dotted } from '../../utils/dotted';
-import { initialsOf } from '../../utils/words';
+import { getInitials } from '../../utils/words';
 
 export function ApplicantSheet({ value, onChoose, onClose }) {
   const [search, setSearch] = useState('');
@@ -27,7 +27,7 @@ export function ApplicantSheet({ value, onChoose, onClose }) {
         {applicants.map((applicant) => (
           <Choice
             key={applicant.id}
-            leading={<Disc plain text={initialsOf(applicant.name)} />}
+            leading={<Disc plain text={getInitials(applicant.name)} />}
             title={applicant.name}
             subtitle={dotted(applicant.job_title, applicant.stage)}
             selected={applicant.id === value}

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { useGo } from '../../hooks/useGo';
 import { useSlotActions } from '../../hooks/useSlotActions';
-import { firstNameOf, initialsOf } from '../../utils/words';
+import { getFirstName, getInitials } from '../../utils/words';
 import { EndSheet } from './EndSheet';
 
 export function SlotDetails({ query, onEdit, onTell }) {
@@ -30,7 +30,7 @@ export function SlotDetails({ query, onEdit, onTell }) {
   }
 
   const actions = [
-    { icon: mdiEmailOutline, title: `Message ${firstNameOf(candidateName)}`, onPress: onTell },
+    { icon: mdiEmailOutline, title: `Message ${getFirstName(candidateName)}`, onPress: onTell },
     isScheduled && { icon: mdiNoteEditOutline, title: 'Edit notes or place', onPress: onEdit },
     isScheduled && { icon: mdiCheckCircleOutline, title: 'Mark as done', onPress: () => setEnding('done') },
     isScheduled && {
@@ -43,7 +43,9 @@ export function SlotDetails({ query, onEdit, onTell }) {
   const footer = isScheduled ? (
     <Button label="Reschedule" onPress={onEdit} />
   ) : (
-    <Button label="Schedule another" onPress={() => go.replace('SlotEditor', { applicationId })} />
+    slot.stage !== 'Rejected' && (
+      <Button label="Schedule another" onPress={() => go.replace('SlotEditor', { applicationId })} />
+    )
   );
 
   return (
@@ -51,7 +53,7 @@ export function SlotDetails({ query, onEdit, onTell }) {
       <ReadStatus query={query} noun="this interview" />
       <Block>
         <ListRow
-          leading={<Disc plain text={initialsOf(candidateName)} />}
+          leading={<Disc plain text={getInitials(candidateName)} />}
           title={candidateName}
           subtitle={slot.candidateEmail}
           onPress={() => go.to('CandidateDetail', { applicationId })}

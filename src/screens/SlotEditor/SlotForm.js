@@ -15,6 +15,7 @@ import { blankSlot, durationField, slotSchema } from '../../domain/slotForm';
 import { formatSlotHours } from '../../domain/slots';
 import { useClashes, useSaveSlot } from '../../hooks/useCalendar';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { countOf } from '../../utils/words';
 import { ApplicantPicker } from './ApplicantPicker';
@@ -49,6 +50,7 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
   const { id, type, startsAt, durationMin } = form.values;
   const minutes = durationField.isValidSync(durationMin) ? durationField.cast(durationMin) : null;
   const clashes = useClashes({ id, startsAt, durationMin: minutes });
+  useHardwareBack(onBack);
 
   function finish(saved) {
     draft.discard();

@@ -9,7 +9,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useSlot, useSlotApplicant } from '../../hooks/useCalendar';
 import { useGo } from '../../hooks/useGo';
 import { useShare } from '../../hooks/useShare';
-import { firstNameOf } from '../../utils/words';
+import { getFirstName } from '../../utils/words';
 import { SlotDetails } from './SlotDetails';
 import { SlotForm } from './SlotForm';
 
@@ -22,7 +22,7 @@ export function SlotEditor({ route, navigation }) {
   const slot = useSlot(slotId);
   const applicant = useSlotApplicant(applicationId);
   const [isTelling, setTelling] = useState(false);
-  const needed = slotId ? slot : applicationId && applicant;
+  const requiredQuery = slotId ? slot : applicationId && applicant;
   const showDetails = (id) => navigation.replaceParams({ slotId: id });
 
   function showSaved(saved) {
@@ -32,10 +32,10 @@ export function SlotEditor({ route, navigation }) {
     else setTelling(true);
   }
 
-  if (needed && (!needed.data || needed.error?.status === 404)) {
+  if (requiredQuery && !requiredQuery.data) {
     return (
       <Screen header={<TopBar title="Interview" onBack={go.back} />}>
-        <ReadStatus query={{ ...needed, data: undefined }} />
+        <ReadStatus query={requiredQuery} onBack={go.back} />
       </Screen>
     );
   }
@@ -59,7 +59,7 @@ export function SlotEditor({ route, navigation }) {
       />
       {isTelling && (
         <MessageSheet
-          title={`Tell ${firstNameOf(slot.data.candidateName)}`}
+          title={`Tell ${getFirstName(slot.data.candidateName)}`}
           message={slotMessage(slot.data, account)}
           sharing={sharing}
           onClose={() => setTelling(false)}

@@ -3,6 +3,7 @@ import { createAnswerSheet } from './answerSheet.js';
 import { createAttemptState } from './attemptState.js';
 import { createConversation } from './conversation.js';
 import { createDeviceCopy } from './deviceCopy.js';
+import { createRecordingCheckpoint } from './recordingCheckpoint.js';
 import { createServerLine } from './serverLine.js';
 import { createUploads } from './uploads.js';
 
@@ -24,6 +25,11 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
   const sheet = createAnswerSheet({ ...shared, copy, send: exchange });
   const conversation = createConversation({ ...shared, ask, copy, sheet });
   const uploads = createUploads({ ...shared, files, sheet, server: { ask, exchange } });
+  const { saveCheckpoint, readCheckpoint, deleteCheckpoint } = createRecordingCheckpoint({
+    key,
+    files,
+    copy,
+  });
   let poll = null;
 
   function followClock(clock) {
@@ -95,6 +101,11 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     return sync();
   }
 
+  async function saveRecording(questionId, take) {
+    await uploads.addRecording(questionId, take).finally(deleteCheckpoint);
+    sync();
+  }
+
   return {
     getSnapshot: state,
     subscribe,
@@ -104,6 +115,8 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     msLeft: countdown.msLeft,
     cancelSubmit: sheet.cancelSubmit,
     addPhoto: uploads.addPhoto,
+    saveRecording,
+    saveRecordingCheckpoint: saveCheckpoint,
 
     /** Reads the device's copy, and starts sending what an earlier run left unsent. */
     async open() {
@@ -131,9 +144,10 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
       if (state().isTimeUp) sync();
     },
 
-    async record(questionId, take) {
-      await uploads.addRecording(questionId, take);
-      sync();
+    /** Saves the checkpoint of a recording that a kill or reload interrupted. */
+    async restoreRecording() {
+      const checkpoint = state().attempt && (await readCheckpoint());
+      if (checkpoint) await saveRecording(checkpoint.questionId, checkpoint);
     },
 
     turnTo(index) {

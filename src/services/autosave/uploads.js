@@ -4,7 +4,7 @@ import { createOutbox } from '../../lib/outbox.js';
 
 const MAX_RETRY_MS = 10_000;
 
-const extensionOf = (mimeType) => /^audio\/(webm|ogg|wav)/.exec(mimeType)?.[1] ?? 'm4a';
+const getFileExtension = (mimeType) => /^audio\/(aac|webm|ogg|wav)/.exec(mimeType)?.[1] ?? 'm4a';
 
 /** Spoken answers and identity photos. They go one at a time beside the saves, which never wait for them. */
 export function createUploads({ store, prefix, timers, files, newId, state, update, sheet, server }) {
@@ -55,7 +55,7 @@ export function createUploads({ store, prefix, timers, files, newId, state, upda
     release,
 
     async addRecording(questionId, { uri, durationSec, mimeType }) {
-      const fileName = await keep(uri, extensionOf(mimeType));
+      const fileName = await keep(uri, getFileExtension(mimeType));
       const file = await files.read(fileName);
       if (file.byteLength > MAX_AUDIO_BYTES) {
         release([{ fileName }]);

@@ -7,7 +7,7 @@ import { removeFiles, storeFile } from './attemptFiles.js';
 import { fields, guestAction } from './guestAction.js';
 
 const BUCKET = 'answer-audio';
-const AUDIO_TYPES = ['audio/mp4', 'audio/webm', 'audio/ogg', 'audio/wav'];
+const AUDIO_TYPES = ['audio/aac', 'audio/mp4', 'audio/webm', 'audio/ogg', 'audio/wav'];
 // A slow phone stops its recorder a little after the limit.
 const OVERRUN_SEC = 10;
 const LINK_LIFE_SEC = 600;
@@ -27,7 +27,7 @@ async function checkRecording(bytes, contentType, { audioHash }) {
   if (bytes.length > MAX_AUDIO_BYTES)
     throw new AppError('too_large', 'A recording can be at most 5 MB.', 413);
   if (!AUDIO_TYPES.includes(contentType)) {
-    throw new AppError('bad_file', 'A recording must be MP4, WebM, Ogg or WAV audio.');
+    throw new AppError('bad_file', 'A recording must be AAC, MP4, WebM, Ogg or WAV audio.');
   }
   if (createHash('sha256').update(bytes).digest('hex') !== audioHash) {
     throw new AppError('bad_file', 'The file that arrived is not the recording that was announced.');

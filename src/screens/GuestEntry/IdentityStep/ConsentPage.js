@@ -4,6 +4,7 @@ import { Block } from '../../../components/Block';
 import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
 import { Icon } from '../../../components/Icon';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { LinkButton } from '../../../components/LinkButton';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
@@ -33,9 +34,7 @@ export function ConsentPage({ header, employerName, hasAgreed, onAgreeChange, on
   const footer = (
     <>
       {refusedTries > 0 && !hasAgreed && (
-        <Text role="alert" variant="caption" tone="bad" center>
-          Tick the box first, if you agree.
-        </Text>
+        <ErrorNotice error={{ message: 'Tick the box first, if you agree.' }} />
       )}
       <Button label="Open camera" onPress={continueIfAgreed} />
       <LinkButton label="Go on without the check" onPress={onDecline} />

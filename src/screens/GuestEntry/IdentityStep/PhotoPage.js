@@ -1,6 +1,7 @@
 import { mdiCamera, mdiCameraOff } from '@mdi/js';
 import { useState } from 'react';
 import { AccessDenied } from '../../../components/AccessDenied';
+import { Announcement } from '../../../components/Announcement';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -84,6 +85,7 @@ export function PhotoPage({ kind, header, onTaken, onSkip }) {
         disabled: camera.status !== 'ready',
         onPress: takePhoto,
       };
+  const instruction = uri ? checking : framing;
   const footer = (
     <>
       <Row wrap>
@@ -100,8 +102,9 @@ export function PhotoPage({ kind, header, onTaken, onSkip }) {
       </Text>
       <Viewfinder kind={kind} camera={camera} photo={uri && { uri, label: title }} />
       <Text tone="muted" center aria-live="polite">
-        {uri ? checking : framing}
+        {instruction}
       </Text>
+      <Announcement message={instruction} />
       <ErrorNotice error={error} />
     </Screen>
   );

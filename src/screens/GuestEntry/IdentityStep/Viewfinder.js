@@ -1,5 +1,5 @@
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '../../../components/Svg';
 import { colors, radius } from '../../../styles/theme';
 import { CameraPreview } from './CameraPreview';
 

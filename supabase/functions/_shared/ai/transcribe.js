@@ -6,16 +6,19 @@ import { postToModel } from './postToModel.js';
 import { requireSwitchedOn, transcriptionEndpoint } from './settings.js';
 
 const SIGNATURES = { m4a: 'ftyp', wav: 'RIFF', ogg: 'OggS' };
+const ADTS_SYNC_BYTE = 0xff;
 
-/** Servers tell the format by the file's name, which a stored recording does not have. */
-async function fileNameFor(audio) {
-  const opening = await audio.slice(0, 8).text();
-  return `speech.${Object.keys(SIGNATURES).find((ending) => opening.includes(SIGNATURES[ending])) ?? 'webm'}`;
+/** Servers infer the format from the file extension, which a stored recording lacks. */
+async function detectFileExtension(audio) {
+  const header = new Uint8Array(await audio.slice(0, 8).arrayBuffer());
+  if (header[0] === ADTS_SYNC_BYTE) return 'aac';
+  const headerText = new TextDecoder().decode(header);
+  return Object.keys(SIGNATURES).find((extension) => headerText.includes(SIGNATURES[extension])) ?? 'webm';
 }
 
 async function transcribe(endpoint, audio) {
   const body = new FormData();
-  body.set('file', audio, await fileNameFor(audio));
+  body.set('file', audio, `speech.${await detectFileExtension(audio)}`);
   body.set('model', endpoint.model);
   body.set('prompt', VERBATIM_PROMPT);
   body.set('temperature', '0');

@@ -1,0 +1,2 @@
+/** A native app has no page unload to intercept. */
+export function useUnloadWarning() {}
