@@ -40,7 +40,7 @@ test('a new recruiter', async ({ newPhone }) => {
   const page = await newPhone({ account: recruiter });
   await pictureLoadingAndFailed(page, `/pool/${recruiter.id}`, 'candidate-detail');
   await button(page, 'Retry').click();
-  await pictureWhen(page, button(page, 'See all candidates'), 'candidate-detail-gone');
+  await pictureWhen(page, button(page, 'Go back'), 'candidate-detail-gone');
   await pictureLoadingAndFailed(page, '/pool', 'candidate-pool');
   await pictureLoadingAndFailed(page, '/dashboard', 'recruiter-dashboard');
   await button(page, 'Retry').click();

@@ -2,19 +2,32 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { allTabs } from '../config/routes';
 
-function movesFrom(navigation) {
-  const moveWith = (move) => (screen, params) => {
-    const [tab, screens] = allTabs.find(([, names]) => names.includes(screen)) ?? [];
-    if (!tab) return move(screen, params);
-    const inTab = { screen, params, pop: true, initial: screen === screens[0] };
-    return navigation.dispatch(StackActions.popTo('Tabs', { screen: tab, params: inTab }));
-  };
+const findTab = (screen) => allTabs.find(([, screens]) => screens.includes(screen));
+
+function navigateInTabs(navigation, screen, params) {
+  // Navigating through the parent stack re-renders every mounted tab, so it is avoided within the current tab.
+  if (navigation.getState().routeNames.includes(screen)) {
+    navigation.navigate(screen, params, { pop: true });
+    return;
+  }
+  const [tab, screens] = findTab(screen);
+  const tabParams = { screen, params, pop: true, initial: screen === screens[0] };
+  navigation.dispatch(StackActions.popTo('Tabs', { screen: tab, params: tabParams }));
+}
+
+function createNavigationActions(navigation) {
   return {
-    to: moveWith(navigation.navigate),
-    replace: moveWith(navigation.replace),
-    /** From a guest screen to Welcome, or to where a signed-in person was. */
+    to(screen, params) {
+      if (findTab(screen)) navigateInTabs(navigation, screen, params);
+      else navigation.navigate(screen, params);
+    },
+    replace(screen, params) {
+      if (findTab(screen)) navigateInTabs(navigation, screen, params);
+      else navigation.replace(screen, params);
+    },
+    /** From a guest screen to Welcome, or to the signed-in user's last screen. */
     home: () => navigation.popTo('Account'),
-    // After a reload there is nothing behind a screen, so Back goes to the start of its stack.
+    // After a reload the stack has one route, so it is replaced by the stack's initial screen.
     back() {
       const { index, routeNames } = navigation.getState();
       return index > 0 ? navigation.goBack() : navigation.replace(routeNames[0]);
@@ -22,8 +35,8 @@ function movesFrom(navigation) {
   };
 }
 
-/** Moves between screens by name alone, wherever they are nested. */
+/** Navigates by screen name, wherever the screen is nested. */
 export function useGo() {
   const navigation = useNavigation();
-  return useMemo(() => movesFrom(navigation), [navigation]);
+  return useMemo(() => createNavigationActions(navigation), [navigation]);
 }

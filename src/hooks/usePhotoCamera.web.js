@@ -3,7 +3,7 @@ import { PHOTO_QUALITY, photoCrop } from '../domain/photoCrop';
 
 const FACING_MODES = { front: 'user', back: 'environment' };
 
-const stop = (stream) => stream.getTracks().forEach((track) => track.stop());
+const stopStream = (stream) => stream.getTracks().forEach((track) => track.stop());
 
 // Async, so that a page with no mediaDevices rejects like one with no camera.
 const openCamera = async (facing) =>
@@ -11,7 +11,7 @@ const openCamera = async (facing) =>
     video: { facingMode: FACING_MODES[facing], width: 1920, height: 1440 },
   });
 
-function photoOf(video) {
+function capturePhoto(video) {
   const { x, y, side, sentSide } = photoCrop(video.videoWidth, video.videoHeight);
   const canvas = Object.assign(document.createElement('canvas'), { width: sentSide, height: sentSide });
   canvas.getContext('2d').drawImage(video, x, y, side, side, 0, 0, sentSide, sentSide);
@@ -22,36 +22,42 @@ function photoOf(video) {
 
 // The browser's own camera and canvas, which keep two Expo modules out of the guest's download.
 export function usePhotoCamera(facing) {
-  const video = useRef(null);
+  const videoRef = useRef(null);
+  const [stream, setStream] = useState(null);
   const [status, setStatus] = useState('starting');
-  const [tries, setTries] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    let isWanted = true;
-    const opening = openCamera(facing);
-    opening.then(
-      (stream) => {
-        if (!isWanted) return;
-        video.current.srcObject = stream;
-        stream.getTracks()[0].onended = () => setStatus('missing');
+    let isMounted = true;
+    const streamPromise = openCamera(facing);
+    streamPromise.then(
+      (openedStream) => {
+        if (!isMounted) return;
+        setStream(openedStream);
+        openedStream.getTracks()[0].onended = () => setStatus('missing');
       },
       (error) => setStatus(error.name === 'NotAllowedError' ? 'denied' : 'missing'),
     );
     return () => {
-      isWanted = false;
-      opening.then(stop, () => {});
+      isMounted = false;
+      streamPromise.then(stopStream, () => {});
     };
-  }, [facing, tries]);
+  }, [facing, retryCount]);
+
+  function markReady(playingEvent) {
+    videoRef.current = playingEvent.target;
+    setStatus('ready');
+  }
 
   const isLive = status === 'starting' || status === 'ready';
   return {
     status,
-    preview: isLive ? { ref: video, facing, onPlaying: () => setStatus('ready') } : null,
+    preview: isLive ? { facing, stream, onPlaying: markReady } : null,
     discardPhoto: URL.revokeObjectURL,
     retry() {
       setStatus('starting');
-      setTries(tries + 1);
+      setRetryCount(retryCount + 1);
     },
-    takePhoto: () => photoOf(video.current),
+    takePhoto: () => capturePhoto(videoRef.current),
   };
 }

@@ -1,21 +1,37 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+/**
+ * Returns an `enabled` option that disables the query while its screen is not focused, and refetches on focus.
+ * useIsFocused is avoided because it re-renders the whole screen on every navigation.
+ */
+function useEnabledWhileFocused({ queryKey, enabled = true }) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const refetchQuery = useEffectEvent(() =>
+    queryClient.refetchQueries({ queryKey, exact: true, type: 'active' }, { cancelRefetch: false }),
+  );
+  useEffect(() => navigation.addListener('focus', () => refetchQuery()), [navigation]);
+  return () => enabled && navigation.isFocused();
+}
 
 // A deleted record must not stay visible from the cache.
 function omitDeletedData(query) {
   return query.error?.code === 'not_found' ? { ...query, data: undefined } : query;
 }
 
-/** A query that is unsubscribed while its screen is not focused, and refetches when the screen regains focus. */
+/** useQuery for a screen's data. */
 export function useRead(options) {
-  return omitDeletedData(useQuery({ ...options, subscribed: useIsFocused() }));
+  return omitDeletedData(useQuery({ ...options, enabled: useEnabledWhileFocused(options) }));
 }
 
-/** The same for a list. `queryFn({ pageParam })` resolves to `{ rows, next }`, with `next` null on the last page. */
-export const usePagedRead = (options) =>
-  useInfiniteQuery({
+/** useRead for a list. `queryFn({ pageParam })` resolves to `{ rows, next }`, with `next` null on the last page. */
+export function usePagedRead(options) {
+  return useInfiniteQuery({
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     ...options,
-    subscribed: useIsFocused(),
+    enabled: useEnabledWhileFocused(options),
   });
+}

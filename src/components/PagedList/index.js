@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../Button';
 import { Column } from '../Column';
@@ -6,22 +7,29 @@ import { PullToRefresh } from '../PullToRefresh';
 import { ReadStatus } from '../ReadStatus';
 import { screenContent } from '../Screen';
 
+// FlatList re-renders every mounted cell when it adds a batch.
+const MemoizedRow = memo(function MemoizedRow({ row, renderRow }) {
+  return renderRow(row);
+});
+
 /**
  * The body of a `<Screen scroll={false}>` for an infinite query whose pages are `{ rows }`.
  * Rows have an `id`; `empty` holds Empty's props.
  */
 export function PagedList({ query, noun, header, empty, renderRow }) {
-  const { data, error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
+  const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
   return (
     <FlatList
       data={data?.pages.flatMap((page) => page.rows)}
       keyExtractor={(row) => row.id}
-      renderItem={({ item }) => renderRow(item)}
-      initialNumToRender={6}
+      renderItem={({ item }) => <MemoizedRow row={item} renderRow={renderRow} />}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       contentContainerStyle={screenContent}
-      onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
+      onEndReached={() => hasNextPage && !error && fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         <Column>

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../styles/theme';
+import { DeferredContent } from '../DeferredContent';
 import { Rise } from '../Motion';
 import { PullToRefresh } from '../PullToRefresh';
 
@@ -10,6 +11,7 @@ import { PullToRefresh } from '../PullToRefresh';
  */
 export function Screen({ header, footer, scroll = true, scrollRef, onRefresh, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const content = <DeferredContent>{children}</DeferredContent>;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.window}>
       <Rise
@@ -27,10 +29,10 @@ export function Screen({ header, footer, scroll = true, scrollRef, onRefresh, ch
             refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
             contentContainerStyle={screenContent}
           >
-            {children}
+            {content}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>{content}</View>
         )}
         {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
       </Rise>

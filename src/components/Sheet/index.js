@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../styles/theme';
 import { Column } from '../Column';
+import { DeferredContent } from '../DeferredContent';
 import { IconButton } from '../IconButton';
 import { Rise } from '../Motion';
 import { Row } from '../Row';
@@ -41,7 +42,7 @@ export function Sheet({ title, onClose, footer, children }) {
             <IconButton icon={mdiClose} label="Close" onPress={onClose} />
           </Row>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <DeferredContent>{children}</DeferredContent>
           </ScrollView>
           {footer ? <Column style={styles.footer}>{footer}</Column> : null}
         </Rise>

@@ -31,6 +31,7 @@ export function Calendar({ route, navigation }) {
   const go = useGo();
   const slots = useCalendarDay(day);
   const busyDays = useBusyDays(day);
+  const refetchAll = () => Promise.all([slots.refetch(), busyDays.refetch()]);
   const openSlot = ({ id }) => go.to('SlotEditor', { slotId: id });
   const schedule = (time) => go.to('SlotEditor', { day: dayKey(day), ...time });
   const scheduling = { label: 'Schedule interview', onPress: schedule };
@@ -54,6 +55,7 @@ export function Calendar({ route, navigation }) {
 
   return (
     <Screen
+      onRefresh={refetchAll}
       header={
         <TopBar title="Calendar" action={{ icon: mdiPlus, label: 'New interview', onPress: schedule }} />
       }
@@ -76,11 +78,7 @@ export function Calendar({ route, navigation }) {
           />
         }
       >
-        <Loaded
-          query={{ ...slots, refetch: () => Promise.all([slots.refetch(), busyDays.refetch()]) }}
-          noun="interviews"
-          rows={2}
-        >
+        <Loaded query={slots.error ? { ...slots, refetch: refetchAll } : slots} noun="interviews" rows={2}>
           {listSlots}
         </Loaded>
       </Section>

@@ -1,5 +1,5 @@
 import { mdiDotsVertical } from '@mdi/js';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ReadStatus } from '../../components/ReadStatus';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -26,7 +26,8 @@ export function CandidateDetail({ route, navigation }) {
   const query = useApplicant(route.params.applicationId);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const applicant = query.data;
-  const { value: openTab, Content } = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
+  const selectedTab = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
+  const { Content } = useDeferredValue(selectedTab);
   const menu = applicant && { icon: mdiDotsVertical, label: 'More', onPress: () => setMenuOpen(true) };
 
   function selectTab(tab) {
@@ -44,7 +45,12 @@ export function CandidateDetail({ route, navigation }) {
       {applicant && (
         <>
           <ApplicantHeading applicant={applicant} />
-          <Segments label="About this applicant" options={TABS} value={openTab} onChange={selectTab} />
+          <Segments
+            label="About this applicant"
+            options={TABS}
+            value={selectedTab.value}
+            onChange={selectTab}
+          />
           <Content applicant={applicant} />
           {isMenuOpen && <ContactSheet applicant={applicant} onClose={() => setMenuOpen(false)} />}
         </>
