@@ -75,8 +75,8 @@ export const draftNameFor = ({ assessmentId, copyOf, jobId }) =>
 
 export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
-/** What a draft keeps: only what the recruiter changed, so that it undoes nothing changed elsewhere since. */
-export function draftOf(values, start) {
+/** Returns only the `values` that differ from `start`, so that restoring the draft does not revert other edits. */
+export function createDraft(values, start) {
   const changed = Object.entries(values).filter(
     ([name, value]) => name !== 'id' && !isSame(value, start[name]),
   );

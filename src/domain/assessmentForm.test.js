@@ -1,4 +1,4 @@
-import { draftOf, newValues, previewOf, valuesFrom, valuesToEdit, withRole } from './assessmentDraft';
+import { createDraft, newValues, previewOf, valuesFrom, valuesToEdit, withRole } from './assessmentDraft';
 import { minutesField, scoreForm } from './assessmentNumbers';
 import { fieldsOf, questionFormFor, questionFrom } from './questionForm';
 
@@ -76,8 +76,8 @@ test('the title follows the role until it is written by hand', () => {
 
 test('a draft of edits undoes nothing that was changed elsewhere since', () => {
   const start = valuesToEdit(saved);
-  expect(draftOf(start, start)).toBeNull();
-  const draft = draftOf({ ...start, questions: [{ ...coding, points: 9 }, choice] }, start);
+  expect(createDraft(start, start)).toBeNull();
+  const draft = createDraft({ ...start, questions: [{ ...coding, points: 9 }, choice] }, start);
   const since = { ...saved, expires_at: '2027-01-01', questions: [{ ...choice, correct: [0] }, coding] };
   expect(valuesFrom(draft, valuesToEdit(since))).toMatchObject({
     expiresAt: '2027-01-01',

@@ -1,10 +1,9 @@
 import { array, object, string } from 'yup';
-import { JOB_LIMITS } from './jobLimits';
-import { salaryFields, withSalaryTyped } from './salary';
+import { JOB_LIMITS, TITLE_LENGTH_MESSAGE } from './jobLimits';
+import { salaryFields, formatSalaryFields } from './salary';
 import { uniqueSkills } from './skills';
 
 const { minTitleChars, maxTitleChars, maxDescriptionChars, maxLocationChars, maxSkills } = JOB_LIMITS;
-const TITLE_RULE = `The title needs ${minTitleChars}–${maxTitleChars} characters.`;
 
 // Text pasted from a PDF can hold NUL, which the database refuses.
 const pastedText = string()
@@ -14,7 +13,7 @@ const pastedText = string()
 export const textUpTo = (chars) =>
   pastedText.max(chars, `Use at most ${chars.toLocaleString('en')} characters.`);
 
-const jobTitleField = pastedText.test('length', TITLE_RULE, (title = '') => {
+const jobTitleField = pastedText.test('length', TITLE_LENGTH_MESSAGE, (title = '') => {
   const { length } = [...title.replace(/\s+/g, ' ')];
   return length >= minTitleChars && length <= maxTitleChars;
 });
@@ -76,7 +75,7 @@ export const wrongParts = (errors) => partsWhere((field) => errors[field]);
  * untouched is not their own, and makes way.
  */
 export function planFill(values, fields, lastFill = BLANK_JOB) {
-  const stated = Object.entries(withSalaryTyped(fields)).filter(([, value]) => value !== null);
+  const stated = Object.entries(formatSalaryFields(fields)).filter(([, value]) => value !== null);
   const fill = { ...BLANK_JOB, currency: values.currency, ...Object.fromEntries(stated) };
   const filled = partsThatDiffer(fill, BLANK_JOB);
   const typed = partsThatDiffer(values, BLANK_JOB).filter((part) =>

@@ -1,1 +1,1 @@
-export { JOB_LIMITS } from '../../supabase/functions/_shared/rules/jobLimits';
+export { JOB_LIMITS, TITLE_LENGTH_MESSAGE } from '../../supabase/functions/_shared/rules/jobLimits';

@@ -80,13 +80,13 @@ export const salaryFields = {
     .matches(/^[A-Z]{3}$/, { message: 'Enter three letters, such as CAD.', excludeEmptyString: true }),
 };
 
-/** A form's values with the salary as numbers, and the other way round. */
-export const withSalaryRead = (values) => ({
+/** Converts a form's `salaryMin` and `salaryMax` from text to numbers; formatSalaryFields is the inverse. */
+export const parseSalaryFields = (values) => ({
   ...values,
   salaryMin: parseMinimum(values),
   salaryMax: parseAmount(values.salaryMax),
 });
-export const withSalaryTyped = (values) => ({
+export const formatSalaryFields = (values) => ({
   ...values,
   salaryMin: formatAmount(values.salaryMin),
   salaryMax: formatAmount(values.salaryMax),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { detectCurrency, formatAmount, formatSalary, parseAmount, withSalaryRead } from './salary';
+import { detectCurrency, formatAmount, formatSalary, parseAmount, parseSalaryFields } from './salary';
 
 test.each([
   '50k',
@@ -64,5 +64,5 @@ test.each([
   ['500', '2k', 500],
   ['50', '60,000', 50],
 ])('a range from %j to %j has the minimum %i', (salaryMin, salaryMax, expectedMinimum) => {
-  expect(withSalaryRead({ salaryMin, salaryMax }).salaryMin).toBe(expectedMinimum);
+  expect(parseSalaryFields({ salaryMin, salaryMax }).salaryMin).toBe(expectedMinimum);
 });

@@ -1,6 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
+import { useToast } from '../context/ToastContext';
 import { useUploads } from '../context/UploadsContext';
+import { DAYS_TO_CANCEL_DELETION } from '../domain/deletion';
 import {
   cancelDeletion,
   openAccount,
@@ -36,11 +38,13 @@ export function useRenameAccount() {
 
 export function useRequestDeletion() {
   const { discardAll } = useUploads();
+  const showToast = useToast();
   return useMutation({
     async mutationFn() {
       await requestDeletion();
       await discardAll();
       await endSignIn('global');
+      showToast(`Deletion requested. Sign in within ${DAYS_TO_CANCEL_DELETION} days to cancel.`);
     },
   });
 }

@@ -8,7 +8,7 @@ const CHUNK_DURATION_MS = 500;
 const openStream = async () => navigator.mediaDevices.getUserMedia({ audio: { channelCount: 1 } });
 const closeStream = (stream) => stream.getTracks().forEach((track) => track.stop());
 
-function meterFor(stream) {
+function createLevelMeter(stream) {
   const context = new AudioContext();
   const analyser = context.createAnalyser();
   const samples = new Float32Array(analyser.fftSize);
@@ -25,7 +25,7 @@ function meterFor(stream) {
 function startTake(stream) {
   const mimeType = FORMATS.find((format) => MediaRecorder.isTypeSupported(format));
   const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: SPEECH_BITS_PER_SEC });
-  const meter = meterFor(stream);
+  const meter = createLevelMeter(stream);
   const startedAt = performance.now();
   const getElapsedSec = () => (performance.now() - startedAt) / 1000;
   const chunks = [];

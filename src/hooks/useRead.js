@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { isAccessLost } from '../lib/queryCache';
 
 /**
  * Returns an `enabled` option that disables the query while its screen is not focused, and refetches on focus.
@@ -16,14 +17,13 @@ function useEnabledWhileFocused({ queryKey, enabled = true }) {
   return () => enabled && navigation.isFocused();
 }
 
-// A deleted record must not stay visible from the cache.
-function omitDeletedData(query) {
-  return query.error?.code === 'not_found' ? { ...query, data: undefined } : query;
+function omitInaccessibleData(query) {
+  return isAccessLost(query.error) ? { ...query, data: undefined } : query;
 }
 
 /** useQuery for a screen's data. */
 export function useRead(options) {
-  return omitDeletedData(useQuery({ ...options, enabled: useEnabledWhileFocused(options) }));
+  return omitInaccessibleData(useQuery({ ...options, enabled: useEnabledWhileFocused(options) }));
 }
 
 /** useRead for a list. `queryFn({ pageParam })` resolves to `{ rows, next }`, with `next` null on the last page. */

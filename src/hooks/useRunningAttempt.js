@@ -1,7 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { settings } from '../config/settings';
-import { reportCrash } from '../lib/crashReports';
 import { fileStore } from '../lib/fileStore';
 import { currentSeat, runOf, standUp } from '../services/seats';
 
@@ -9,8 +8,7 @@ async function resumeAttempt(token) {
   const seat = await currentSeat();
   if (seat?.token !== token) return null;
   const run = await runOf(seat);
-  // A checkpoint that cannot be restored must not block the attempt.
-  await run.restoreRecording().catch(reportCrash);
+  await run.restoreRecordingCheckpoint();
   run.resume();
   return run;
 }
@@ -61,11 +59,11 @@ export function useSecondsLeft(run) {
   return seconds;
 }
 
-/** A spoken answer as `{ uri, durationSec }`: the device's file, or else the server's. */
+/** A spoken answer as `{ uri, durationSec, wasInterrupted }`: the device's file, or else the server's. */
 export function useRecording(run, questionId) {
   const answer = useAttempt(run, ({ answers }) => answers[questionId]?.audioHash && answers[questionId]);
   const isReachable = useAttempt(run, ({ fault }) => !fault);
-  const { audioHash, fileName } = answer ?? {};
+  const { audioHash, fileName, durationSec, wasInterrupted } = answer ?? {};
   const [found, setFound] = useState({});
   useEffect(() => {
     const findUri = async () =>
@@ -78,5 +76,5 @@ export function useRecording(run, questionId) {
       () => {},
     );
   }, [run, questionId, audioHash, fileName, isReachable]);
-  return audioHash ? { uri: found[audioHash], durationSec: answer.durationSec } : undefined;
+  return audioHash ? { uri: found[audioHash], durationSec, wasInterrupted } : undefined;
 }

@@ -9,11 +9,11 @@ import { useMicrophone } from './useMicrophone';
 const STATUS_POLL_INTERVAL_MS = 250;
 const CHECKPOINT_INTERVAL_MS = 1000;
 
-const notKept = () => new AppError('not_recorded', 'The recording could not be kept. Try again.');
+const createSaveError = () => new AppError('not_recorded', 'The recording could not be kept. Try again.');
 
 async function finishTake(microphone, onRecorded) {
   const take = await microphone.stop();
-  if (!take.durationSec) throw notKept();
+  if (!take.durationSec) throw createSaveError();
   await onRecorded({ ...take, durationSec: Math.min(take.durationSec, MAX_AUDIO_SEC) });
 }
 
@@ -26,56 +26,56 @@ export function useSpeech({ recording, onRecorded, onCheckpoint }) {
   const microphone = useMicrophone();
   const settings = useDeviceSettings();
   const [state, setState] = useState({});
-  const receiver = useRef(null);
-  const isWanted = useRef(false);
+  const takeCallback = useRef(null);
+  const isStartRequested = useRef(false);
 
-  const stop = useCallback(
+  const stopRecording = useCallback(
     async (outcome) => {
-      const receive = receiver.current;
-      receiver.current = null;
-      isWanted.current = false;
-      if (!receive) return;
+      const onTakeFinished = takeCallback.current;
+      takeCallback.current = null;
+      isStartRequested.current = false;
+      if (!onTakeFinished) return;
       setState({ isBusy: true });
-      await finishTake(microphone, receive).then(
+      await finishTake(microphone, onTakeFinished).then(
         () => setState({ ...outcome }),
-        (error) => setState({ error: error instanceof AppError ? error : notKept() }),
+        (error) => setState({ error: error instanceof AppError ? error : createSaveError() }),
       );
     },
     [microphone],
   );
 
-  async function begin() {
+  async function openMicrophone() {
     const problem = await microphone.requestAccess();
-    if (problem || !isWanted.current) return { problem: microphoneProblems[problem] };
+    if (problem || !isStartRequested.current) return { problem: microphoneProblems[problem] };
     await microphone.start();
-    if (!isWanted.current) return microphone.stop().then(() => ({}));
-    receiver.current = onRecorded;
+    if (!isStartRequested.current) return microphone.stop().then(() => ({}));
+    takeCallback.current = onRecorded;
     return { isRecording: true };
   }
 
-  async function start() {
-    isWanted.current = true;
+  async function startRecording() {
+    isStartRequested.current = true;
     setState({ isBusy: true });
-    setState(await begin().catch(() => ({ problem: microphoneProblems.missing })));
+    setState(await openMicrophone().catch(() => ({ problem: microphoneProblems.missing })));
   }
 
   useEffect(() => {
     if (!state.isRecording) return undefined;
-    const interrupt = () => stop({ wasInterrupted: true });
-    const stopWatching = watchBackground(interrupt);
+    const interruptRecording = () => stopRecording({ wasInterrupted: true });
+    const unsubscribe = watchBackground(interruptRecording);
     const timer = setInterval(() => {
       const { isRecording, durationSec } = microphone.readStatus();
-      if (durationSec >= MAX_AUDIO_SEC - STATUS_POLL_INTERVAL_MS / 1000) stop();
-      else if (!isRecording) interrupt();
+      if (durationSec >= MAX_AUDIO_SEC - STATUS_POLL_INTERVAL_MS / 1000) stopRecording();
+      else if (!isRecording) interruptRecording();
     }, STATUS_POLL_INTERVAL_MS);
     return () => {
-      stopWatching();
+      unsubscribe();
       clearInterval(timer);
     };
-  }, [state.isRecording, microphone, stop]);
+  }, [state.isRecording, microphone, stopRecording]);
 
   const emitCheckpoint = useEffectEvent(() => {
-    const partialTake = receiver.current && microphone.getPartialTake();
+    const partialTake = takeCallback.current && microphone.getPartialTake();
     if (partialTake?.durationSec) onCheckpoint?.(partialTake);
   });
 
@@ -86,7 +86,14 @@ export function useSpeech({ recording, onRecorded, onCheckpoint }) {
   }, [state.isRecording]);
 
   // Before other effects are undone, because one of them releases the phone's recorder.
-  useLayoutEffect(() => () => void stop(), [stop]);
+  useLayoutEffect(() => () => void stopRecording(), [stopRecording]);
 
-  return { ...state, recording, settings, start, stop, readStatus: microphone.readStatus };
+  return {
+    ...state,
+    recording,
+    settings,
+    start: startRecording,
+    stop: stopRecording,
+    readStatus: microphone.readStatus,
+  };
 }

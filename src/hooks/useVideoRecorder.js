@@ -8,32 +8,32 @@ import { useVideoCamera } from './useVideoCamera';
 
 const TICK_MS = 200;
 
-const notRecorded = () =>
+const createRecordingError = () =>
   new AppError('not_recorded', 'Nothing was recorded. Check that there is free space, and try again.');
 
 /** Starts recording. The take has `wasCut` set if anything other than `stop` or `maxSec` ended it. */
 function startTake(camera, maxSec, onSecond) {
   const startedAt = performance.now();
-  const elapsedSec = () => Math.min((performance.now() - startedAt) / 1000, maxSec);
-  let ending;
+  const getElapsedSec = () => Math.min((performance.now() - startedAt) / 1000, maxSec);
+  let endState;
   function endTake(wasCut) {
-    if (ending) return;
-    ending = { wasCut, durationSec: Math.max(Math.round(elapsedSec() * 10) / 10, MIN_TAKE_SEC) };
+    if (endState) return;
+    endState = { wasCut, durationSec: Math.max(Math.round(getElapsedSec() * 10) / 10, MIN_TAKE_SEC) };
     camera.stop();
   }
-  const stopWatching = watchBackground(() => endTake(true));
+  const unsubscribe = watchBackground(() => endTake(true));
   const timer = setInterval(
-    () => (elapsedSec() < maxSec ? onSecond(Math.floor(elapsedSec())) : endTake(false)),
+    () => (getElapsedSec() < maxSec ? onSecond(Math.floor(getElapsedSec())) : endTake(false)),
     TICK_MS,
   );
   const take = camera
     .record(maxSec)
     .then((file) => {
-      endTake(elapsedSec() < maxSec - MIN_TAKE_SEC);
-      return { ...file, ...ending };
+      endTake(getElapsedSec() < maxSec - MIN_TAKE_SEC);
+      return { ...file, ...endState };
     })
     .finally(() => {
-      stopWatching();
+      unsubscribe();
       clearInterval(timer);
     });
   return { take, stop: () => endTake(false) };
@@ -48,13 +48,13 @@ export function useVideoRecorder({ maxSec, onStart, onRecorded, onFailed }) {
   const settings = useDeviceSettings();
   const [seconds, setSeconds] = useState(null);
   const [error, setError] = useState(null);
-  const [isInFront, setInFront] = useState(true);
+  const [isForeground, setForeground] = useState(true);
   const activeTake = useRef(null);
   const id = useId();
   useEffect(() => keepAwake(id), [id]);
-  useEffect(() => watchForeground(setInFront), []);
+  useEffect(() => watchForeground(setForeground), []);
 
-  async function start() {
+  async function startRecording() {
     if (activeTake.current) return;
     activeTake.current = {};
     setError(null);
@@ -64,7 +64,7 @@ export function useVideoRecorder({ maxSec, onStart, onRecorded, onFailed }) {
       activeTake.current = startTake(camera, maxSec, setSeconds);
       await onRecorded(await activeTake.current.take);
     } catch {
-      setError(notRecorded());
+      setError(createRecordingError());
       onFailed?.();
     }
     activeTake.current = null;
@@ -77,10 +77,10 @@ export function useVideoRecorder({ maxSec, onStart, onRecorded, onFailed }) {
     maxSec,
     seconds,
     error,
-    isReady: camera.status === 'ready' && isInFront,
+    isReady: camera.status === 'ready' && isForeground,
     isRecording: seconds !== null,
     canStop: seconds >= MIN_TAKE_SEC,
-    start,
+    start: startRecording,
     stop: () => activeTake.current?.stop(),
   };
 }

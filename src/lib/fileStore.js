@@ -15,8 +15,10 @@ export const fileStore = {
 
   /** Copies the file at `uri`, which may still be open for writing. */
   async copyFrom(name, uri) {
-    getDirectory().create({ idempotent: true });
-    await new File(uri).copy(getFile(name), { overwrite: true });
+    // A kill during the copy must leave the previous version intact.
+    const temporaryFile = new File(Paths.cache, name);
+    await new File(uri).copy(temporaryFile, { overwrite: true });
+    await fileStore.keep(name, temporaryFile.uri);
   },
 
   /** The file's ArrayBuffer, or null if it is gone. */

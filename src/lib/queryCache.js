@@ -31,6 +31,15 @@ function newestThatFit(stored) {
   return { ...stored, clientState: { mutations: [], queries } };
 }
 
+function invalidateAllQueries(client) {
+  // An unfocused screen's request may predate the write, and would otherwise be reused on focus.
+  client.cancelQueries({ type: 'inactive' });
+  client.invalidateQueries();
+}
+
+/** Whether `error` means that the record was deleted or is no longer the user's to read. */
+export const isAccessLost = (error) => error?.status === 403 || error?.status === 404;
+
 /**
  * One account's reads, kept on the device unless a query sets `meta: { transient: true }`.
  * Every write refreshes what is on screen, so that no list is stale after a save.
@@ -38,7 +47,7 @@ function newestThatFit(stored) {
 export function createQueryCache(userId) {
   let isOpen = Boolean(userId);
   const client = new QueryClient({
-    mutationCache: new MutationCache({ onSettled: () => void client.invalidateQueries() }),
+    mutationCache: new MutationCache({ onSettled: () => invalidateAllQueries(client) }),
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -62,7 +71,7 @@ export function createQueryCache(userId) {
     retry: removeOldestQuery,
   });
   const shouldDehydrateQuery = ({ state, meta }) =>
-    state.data != null && state.error?.code !== 'not_found' && !meta?.transient;
+    state.data != null && !isAccessLost(state.error) && !meta?.transient;
   return {
     client,
     persistOptions: { persister, maxAge: KEEP_MS, dehydrateOptions: { shouldDehydrateQuery } },

@@ -7,7 +7,11 @@ const pathsOf = (names) => Object.fromEntries(names.map((name) => [name, account
 const inTabs = allTabs.flatMap(([, names]) => names);
 
 const accountScreens = {
-  Tabs: { screens: Object.fromEntries(allTabs.map(([tab, names]) => [tab, { screens: pathsOf(names) }])) },
+  Tabs: {
+    screens: Object.fromEntries(
+      allTabs.map(([tab, names]) => [tab, { initialRouteName: names[0], screens: pathsOf(names) }]),
+    ),
+  },
   ...pathsOf(Object.keys(accountPaths).filter((name) => !inTabs.includes(name))),
 };
 

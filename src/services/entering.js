@@ -32,7 +32,10 @@ export async function startAttempt(token, { photos = [], ...details }) {
 /** Makes this window the writer. With no connection, an earlier seat goes on from the device's copy. */
 export async function continueAttempt(token, earlierSeat) {
   const seat = earlierSeat ?? (await freeSeat(token));
-  if (earlierSeat) await seat.run.sync();
+  if (earlierSeat) {
+    await seat.run.restoreRecordingCheckpoint();
+    await seat.run.sync();
+  }
   const { receipt, fault } = seat.run.getSnapshot();
   const canSkipClaim = earlierSeat && (receipt || fault?.isRetryable);
   if (!canSkipClaim) await withRetries(seat.run.takeOver);

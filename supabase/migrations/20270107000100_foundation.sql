@@ -46,3 +46,8 @@ grant execute on function private.fold to authenticated;
 -- The cheapest possible call: the floor that benchmarks compare with.
 create function public.ping() returns integer language sql set search_path = '' as 'select 1';
 grant execute on function public.ping to authenticated;
+
+create function private.is_email(p_text text) returns boolean
+language sql immutable set search_path = '' as $$
+  select coalesce(char_length(p_text) <= 254 and p_text ~ '^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$', false)
+$$;

@@ -59,7 +59,7 @@ declare
   referrer constant public.users := private.require_referrer();
   address constant text := lower(btrim(p_email));
 begin
-  if address is null or address !~ '^[^\s@]+@[^\s@]+\.[^\s@]+$' or char_length(address) > 254 then
+  if not private.is_email(address) then
     perform private.refuse(400, 'bad_email', 'Enter an e-mail like name@example.com.');
   elsif private.same_mailbox(address, referrer.email) then
     perform private.refuse(409, 'own_address', 'You cannot refer yourself.');

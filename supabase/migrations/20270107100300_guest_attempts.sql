@@ -49,7 +49,7 @@ declare
   starts record;
   invite_id uuid;
 begin
-  if email is null or char_length(email) > 254 or email !~ '^[^@\s]+@[^@\s]+\.[^@\s]+$' then
+  if not private.is_email(email) then
     perform private.refuse(400, 'bad_input', 'Enter an e-mail address such as name@example.com.');
   end if;
   select count(*) as in_all, count(*) filter (where started_at > now() - interval '1 minute') as lately

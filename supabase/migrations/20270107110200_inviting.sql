@@ -65,7 +65,7 @@ begin
   select case when char_length(name) > 80 then format('The name for %s is over 80 characters.', left(email, 80))
     else format('“%s” is not an e-mail address.', left(email, 80)) end
   into wrong from unnest(emails, names) person (email, name)
-  where char_length(name) > 80 or char_length(email) > 254 or email !~ '^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$'
+  where char_length(name) > 80 or not private.is_email(email)
   limit 1;
   if found then
     perform private.refuse(400, 'bad_people', wrong);

@@ -38,7 +38,7 @@ export const inputFrame = ({ isFocused, error }) => [
 const styles = StyleSheet.create({
   group: { gap: 6 },
   grow: { flex: 1, alignSelf: 'flex-start' },
-  inset: { paddingHorizontal: 22 },
+  inset: { paddingLeft: 22, paddingRight: space.xs },
   frame: {
     minHeight: size.control,
     flexDirection: 'row',

@@ -18,6 +18,15 @@ const MemoizedRow = memo(function MemoizedRow({ row, renderRow }) {
  */
 export function PagedList({ query, noun, header, empty, renderRow }) {
   const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+
+  async function loadNextPage() {
+    if (!hasNextPage || error) return;
+    // If a refetch is in flight, the first call only waits for it.
+    const result = await fetchNextPage({ cancelRefetch: false });
+    const isPageMissing = result.data?.pages.length === data.pages.length;
+    if (isPageMissing && result.hasNextPage && !result.error) await fetchNextPage({ cancelRefetch: false });
+  }
+
   return (
     <FlatList
       data={data?.pages.flatMap((page) => page.rows)}
@@ -29,7 +38,7 @@ export function PagedList({ query, noun, header, empty, renderRow }) {
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       contentContainerStyle={screenContent}
-      onEndReached={() => hasNextPage && !error && fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         <Column>

@@ -20,7 +20,7 @@ function Recorded({ speech, locked }) {
   return (
     <>
       <Dial seconds={speech.recording.durationSec} caption="Recorded" />
-      {speech.wasInterrupted && (
+      {(speech.wasInterrupted || speech.recording.wasInterrupted) && (
         <Text variant="caption" tone="gold" role="status" center>
           The recording was interrupted. What you had said is kept.
         </Text>

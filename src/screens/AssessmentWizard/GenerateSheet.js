@@ -78,5 +78,5 @@ export function GenerateSheet({ assessment, room, onGenerated, onClose }) {
 
 const styles = StyleSheet.create({
   counts: { alignItems: 'flex-start' },
-  count: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: textSize(130) },
+  count: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: textSize(150) },
 });

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useToast } from '../../context/ToastContext';
-import { draftOf, valuesFrom, withQuestion } from '../../domain/assessmentDraft';
+import { createDraft, valuesFrom, withQuestion } from '../../domain/assessmentDraft';
 import { assessmentForm, formInView, stepForms } from '../../domain/assessmentForm';
 import { questionFrom } from '../../domain/questionForm';
 import { useSaveAssessment } from '../../hooks/useAssessments';
@@ -50,7 +50,7 @@ export function useWizard({ stored, keep, discard }, startingValues, onSaved) {
   const { values } = form;
 
   useEffect(() => {
-    const draft = draftOf(values, start);
+    const draft = createDraft(values, start);
     if (draft) keep(draft);
     else discard();
   }, [values, start, keep, discard]);

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { useToast } from '../../context/ToastContext';
 import { BLANK_JOB, jobSchema } from '../../domain/jobForm';
-import { withSalaryRead, withSalaryTyped } from '../../domain/salary';
+import { parseSalaryFields, formatSalaryFields } from '../../domain/salary';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { useSaveJob } from '../../hooks/useRecruiterJobs';
 import { DraftPanel } from './DraftPanel';
@@ -24,7 +24,7 @@ const MODES = [
 
 const valuesFor = (job, lastCurrency) => ({
   ...BLANK_JOB,
-  ...(job ? withSalaryTyped(job) : { id: randomUUID(), currency: lastCurrency ?? BLANK_JOB.currency }),
+  ...(job ? formatSalaryFields(job) : { id: randomUUID(), currency: lastCurrency ?? BLANK_JOB.currency }),
 });
 
 export function JobForm({ header, job, draft, lastCurrency, onSaved }) {
@@ -39,7 +39,10 @@ export function JobForm({ header, job, draft, lastCurrency, onSaved }) {
 
   // Only publishing sends a status, so that saving never reopens a job that was closed meanwhile.
   function save(values, isPublishing) {
-    const fields = { ...withSalaryRead(jobSchema.cast(values)), status: isPublishing ? 'open' : undefined };
+    const fields = {
+      ...parseSalaryFields(jobSchema.cast(values)),
+      status: isPublishing ? 'open' : undefined,
+    };
     saving.mutate(fields, {
       onSuccess(saved) {
         toast(isPublishing ? 'Job published' : `${saved.status === 'draft' ? 'Draft' : 'Changes'} saved`);

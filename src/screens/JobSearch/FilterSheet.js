@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { filterSchema, NO_FILTERS } from '../../domain/jobSearch';
-import { withSalaryRead, withSalaryTyped } from '../../domain/salary';
+import { parseSalaryFields, formatSalaryFields } from '../../domain/salary';
 import { FILTER_PARTS } from './filterParts';
 
 /** Edits one `part` of the filters, or 'all' of them. */
@@ -18,9 +18,9 @@ export function FilterSheet({ part, search, onApply, onClose }) {
   }
 
   const form = useFormik({
-    initialValues: withSalaryTyped(search),
+    initialValues: formatSalaryFields(search),
     validationSchema: filterSchema,
-    onSubmit: (values) => apply(withSalaryRead(filterSchema.cast(values))),
+    onSubmit: (values) => apply(parseSalaryFields(filterSchema.cast(values))),
   });
 
   const footer = (

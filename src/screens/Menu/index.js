@@ -1,4 +1,5 @@
 import { mdiBriefcase, mdiCog, mdiFileSearch, mdiGift } from '@mdi/js';
+import { useEffect } from 'react';
 import { ActionList } from '../../components/ActionList';
 import { Block } from '../../components/Block';
 import { Disc } from '../../components/Disc';
@@ -7,14 +8,19 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { canRefer } from '../../domain/referrals';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccountQuery } from '../../hooks/useAccount';
 import { useGo } from '../../hooks/useGo';
 import { getInitials } from '../../utils/words';
 
-export function Menu() {
+export function Menu({ navigation }) {
   const go = useGo();
-  const account = useAccount();
-  const opening = (screen, icon, title, subtitle) => ({
+  const { data: account, refetch: refetchAccount } = useAccountQuery();
+  // The operator can change the plan, which decides whether Refer & Earn is listed.
+  useEffect(
+    () => navigation.addListener('focus', () => refetchAccount({ cancelRefetch: false })),
+    [navigation, refetchAccount],
+  );
+  const createMenuItem = (screen, icon, title, subtitle) => ({
     icon,
     title,
     subtitle,
@@ -33,8 +39,8 @@ export function Menu() {
       <Section title="Hiring">
         <ActionList
           actions={[
-            opening('RecruiterJobs', mdiBriefcase, 'Your jobs', 'Post, edit, close and reopen'),
-            opening(
+            createMenuItem('RecruiterJobs', mdiBriefcase, 'Your jobs', 'Post, edit, close and reopen'),
+            createMenuItem(
               'ResumeInsights',
               mdiFileSearch,
               'Resume Insights',
@@ -46,8 +52,9 @@ export function Menu() {
       <Section title="Account">
         <ActionList
           actions={[
-            canRefer(account) && opening('ReferEarn', mdiGift, 'Refer & Earn', 'Invite other recruiters'),
-            opening('Settings', mdiCog, 'Settings', 'Your details, privacy and sign-out'),
+            canRefer(account) &&
+              createMenuItem('ReferEarn', mdiGift, 'Refer & Earn', 'Invite other recruiters'),
+            createMenuItem('Settings', mdiCog, 'Settings', 'Your details, privacy and sign-out'),
           ]}
         />
       </Section>

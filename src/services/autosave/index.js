@@ -25,11 +25,8 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
   const sheet = createAnswerSheet({ ...shared, copy, send: exchange });
   const conversation = createConversation({ ...shared, ask, copy, sheet });
   const uploads = createUploads({ ...shared, files, sheet, server: { ask, exchange } });
-  const { saveCheckpoint, readCheckpoint, deleteCheckpoint } = createRecordingCheckpoint({
-    key,
-    files,
-    copy,
-  });
+  const { saveCheckpoint, deleteCheckpoint, restoreCheckpoint, restoreStaleCheckpoint } =
+    createRecordingCheckpoint({ ...shared, key, files, copy, addRecording: uploads.addRecording });
   let poll = null;
 
   function followClock(clock) {
@@ -62,6 +59,7 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     update({ attempt: null, receipt: null, answers: {} });
     uploads.outbox.getSnapshot().forEach(({ id }) => uploads.outbox.remove(id));
     uploads.release(Object.values(answers));
+    await deleteCheckpoint();
     await copy.erase();
   }
 
@@ -102,7 +100,8 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
   }
 
   async function saveRecording(questionId, take) {
-    await uploads.addRecording(questionId, take).finally(deleteCheckpoint);
+    await uploads.addRecording(questionId, take);
+    await deleteCheckpoint();
     sync();
   }
 
@@ -117,6 +116,7 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     addPhoto: uploads.addPhoto,
     saveRecording,
     saveRecordingCheckpoint: saveCheckpoint,
+    restoreRecordingCheckpoint: restoreCheckpoint,
 
     /** Reads the device's copy, and starts sending what an earlier run left unsent. */
     async open() {
@@ -128,6 +128,7 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
       const isUsable = Boolean(clock || receipt);
       update({ attempt: isUsable ? attempt : null, receipt, answers, place: place ?? state().place });
       await uploads.outbox.open();
+      restoreStaleCheckpoint();
     },
 
     start: (details) => conversation.start(details).finally(keepWatch),
@@ -142,12 +143,6 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     async edit(questionId, value) {
       await sheet.write(questionId, { value });
       if (state().isTimeUp) sync();
-    },
-
-    /** Saves the checkpoint of a recording that a kill or reload interrupted. */
-    async restoreRecording() {
-      const checkpoint = state().attempt && (await readCheckpoint());
-      if (checkpoint) await saveRecording(checkpoint.questionId, checkpoint);
     },
 
     turnTo(index) {

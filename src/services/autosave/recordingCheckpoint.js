@@ -1,7 +1,9 @@
 const METADATA_KEY = 'recordingCheckpoint';
+// A live recording updates its checkpoint several times within this period.
+const STALE_AFTER_MS = 3000;
 
-/** A durable copy of the spoken answer in progress, from which it is restored after a kill or reload. */
-export function createRecordingCheckpoint({ key, files, copy }) {
+/** Keeps a durable copy of the spoken answer in progress, and restores it after a kill or reload. */
+export function createRecordingCheckpoint({ key, files, timers, copy, state, addRecording }) {
   const fileName = `${key}.checkpoint`;
   let pendingWrite = Promise.resolve();
 
@@ -10,23 +12,43 @@ export function createRecordingCheckpoint({ key, files, copy }) {
     await copy.write(METADATA_KEY, { questionId, durationSec, mimeType });
   }
 
-  return {
-    /** Never rejects: a failed checkpoint must not stop the recording. */
-    saveCheckpoint(questionId, partialTake) {
-      pendingWrite = pendingWrite.then(() => writeCheckpoint(questionId, partialTake)).catch(() => {});
-    },
+  /** Ignores errors: a failed checkpoint must not stop the recording. */
+  function saveCheckpoint(questionId, partialTake) {
+    pendingWrite = pendingWrite.then(() => writeCheckpoint(questionId, partialTake)).catch(() => {});
+  }
 
-    /** Resolves to `{ questionId, uri, durationSec, mimeType }`, or to null if there is no checkpoint. */
-    async readCheckpoint() {
-      const metadata = await copy.read(METADATA_KEY);
-      const uri = metadata && (await files.uriOf(fileName));
-      return uri ? { ...metadata, uri } : null;
-    },
+  async function deleteCheckpoint() {
+    await pendingWrite;
+    await copy.remove(METADATA_KEY);
+    await files.remove(fileName);
+  }
 
-    async deleteCheckpoint() {
-      await pendingWrite;
-      await copy.remove(METADATA_KEY);
-      await files.remove(fileName);
-    },
-  };
+  /** Must run before a takeover, so that the server keeps the take apart if another device has written since. */
+  async function restoreCheckpoint() {
+    const metadata = await copy.read(METADATA_KEY);
+    if (!metadata || !state().attempt) return;
+    const { questionId, ...take } = metadata;
+    const savedDurationSec = state().answers[questionId]?.durationSec ?? 0;
+    try {
+      const uri = await files.uriOf(fileName);
+      // A fragment of a retake must not replace a longer, complete take.
+      if (uri && take.durationSec > savedDurationSec) {
+        await addRecording(questionId, { ...take, uri, wasInterrupted: true });
+      }
+      await deleteCheckpoint();
+    } catch {
+      // A storage error must not block the attempt. The checkpoint stays for the next launch.
+    }
+  }
+
+  /** Restores the checkpoint unless another tab, which shares this storage, is still updating it. */
+  async function restoreStaleCheckpoint() {
+    const initialMetadata = await copy.read(METADATA_KEY);
+    if (!initialMetadata) return;
+    await new Promise((resolve) => timers.setTimeout(resolve, STALE_AFTER_MS));
+    const currentMetadata = await copy.read(METADATA_KEY);
+    if (currentMetadata?.durationSec === initialMetadata.durationSec) await restoreCheckpoint();
+  }
+
+  return { saveCheckpoint, deleteCheckpoint, restoreCheckpoint, restoreStaleCheckpoint };
 }

@@ -54,7 +54,7 @@ export function createUploads({ store, prefix, timers, files, newId, state, upda
     outbox,
     release,
 
-    async addRecording(questionId, { uri, durationSec, mimeType }) {
+    async addRecording(questionId, { uri, durationSec, mimeType, wasInterrupted }) {
       const fileName = await keep(uri, getFileExtension(mimeType));
       const file = await files.read(fileName);
       if (file.byteLength > MAX_AUDIO_BYTES) {
@@ -63,7 +63,7 @@ export function createUploads({ store, prefix, timers, files, newId, state, upda
       }
       const audioHash = await files.hash(file);
       const replaced = state().answers[questionId] ?? {};
-      const written = sheet.write(questionId, { audioHash, durationSec, mimeType, fileName });
+      const written = sheet.write(questionId, { audioHash, durationSec, mimeType, fileName, wasInterrupted });
       await Promise.all([written, outbox.put(`audio/${questionId}`, state().answers[questionId])]);
       release([replaced]);
     },

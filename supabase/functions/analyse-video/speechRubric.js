@@ -1,11 +1,11 @@
 import { findSkills } from '../_shared/rules/skills/index.js';
-import { likenessAmong, termsOf } from '../_shared/scoring/terms.js';
+import { likenessAmong, extractTerms } from '../_shared/scoring/terms.js';
 
 const TERMS_IN_A_FULL_ANSWER = 60;
 const MET_FROM = 0.6;
 
 const ASKING_TERMS = new Set(
-  termsOf('tell describe explain give example time walk talk share situation yourself'),
+  extractTerms('tell describe explain give example time walk talk share situation yourself'),
 );
 const OWN_ACTIONS =
   /\b(?:I|we)(?:['’](?:d|ve|ll))? (?:(?:then|also|first|have|had) )?(\w+ed|built|led|ran|made|took|wrote|found|set|spoke|taught|sold|met|chose|began|brought|kept|went|told|gave|put|sat|won|cut|grew|(?:would|usually|always) \w+)\b/gi;
@@ -22,8 +22,8 @@ const differentMatches = (speech, pattern) =>
   new Set([...speech.matchAll(pattern)].map((match) => match[1].toLowerCase())).size;
 
 function topicShare({ question, speech }) {
-  const topic = termsOf(question).filter((term) => !ASKING_TERMS.has(term));
-  const found = topic.filter(likenessAmong(termsOf(speech)));
+  const topic = extractTerms(question).filter((term) => !ASKING_TERMS.has(term));
+  const found = topic.filter(likenessAmong(extractTerms(speech)));
   return topic.length ? found.length / Math.min(Math.ceil(topic.length / 2), 3) : 1;
 }
 
@@ -31,7 +31,7 @@ const mentions =
   (pattern, enough) =>
   ({ speech }) =>
     differentMatches(speech, pattern) / enough;
-const detail = ({ speech }) => termsOf(speech).length / TERMS_IN_A_FULL_ANSWER;
+const detail = ({ speech }) => extractTerms(speech).length / TERMS_IN_A_FULL_ANSWER;
 
 const FOR_AN_ANSWER = [
   { name: 'the question’s topic', points: 30, share: topicShare },

@@ -1,5 +1,5 @@
 import { integer, shape, text } from '../_shared/ai/replySchema.js';
-import { termsOf } from '../_shared/scoring/terms.js';
+import { extractTerms } from '../_shared/scoring/terms.js';
 import { measureKeyPointCoverage } from './keyPointCoverage.js';
 import { pointsFor, shortened } from './points.js';
 
@@ -20,7 +20,7 @@ function reasonFrom(keyPoints, coverage) {
 }
 
 function scoreByKeyPoints({ prompt, points, answer, ...question }) {
-  const keyPoints = question.keyPoints.filter((point) => termsOf(point).length);
+  const keyPoints = question.keyPoints.filter((point) => extractTerms(point).length);
   if (!keyPoints.length)
     return { score: null, reason: 'This question has no key points to look for. Score it yourself.' };
   const coverage = measureKeyPointCoverage({ prompt, keyPoints, answer });

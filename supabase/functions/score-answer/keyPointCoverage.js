@@ -1,4 +1,4 @@
-import { likenessAmong, termsOf } from '../_shared/scoring/terms.js';
+import { likenessAmong, extractTerms } from '../_shared/scoring/terms.js';
 import { hasWrongNumber } from './wrongNumber.js';
 
 // People make a point in their own words, so most of its terms are as good as all,
@@ -13,17 +13,17 @@ const LIST_NUMBER = /^\d{1,2}[.)] /gm;
 
 /** Returns the coverage of each of `keyPoints` by `answer`, from 0 to 1. Terms of `prompt` earn no credit. */
 export function measureKeyPointCoverage({ prompt, keyPoints, answer }) {
-  const given = new Set(termsOf(prompt));
+  const given = new Set(extractTerms(prompt));
   const isOwn = (term) => !given.has(term);
-  const said = termsOf(answer).slice(0, MAX_TERMS_READ);
+  const said = extractTerms(answer).slice(0, MAX_TERMS_READ);
   const likeness = likenessAmong(said.filter(isOwn));
-  const unnumberedTerms = termsOf(answer.replace(LIST_NUMBER, '')).filter(isOwn);
+  const unnumberedTerms = extractTerms(answer.replace(LIST_NUMBER, '')).filter(isOwn);
   const repeatsQuestion = given.isSubsetOf(new Set(said)) && !said.some(isOwn);
   const shareOf = (terms, worth) =>
     terms.reduce((sum, term) => sum + worth(term), 0) / Math.min(terms.length || 1, MAX_TERMS_EXPECTED);
 
   return keyPoints.map((point) => {
-    const terms = termsOf(point);
+    const terms = extractTerms(point);
     // A number spelt as a word ("one at a time") is seldom the fact being tested.
     if (/\d/.test(point) && hasWrongNumber(terms.filter(isOwn), unnumberedTerms)) return 0;
     // A question such as "TCP or UDP?" holds its own answer.

@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 
-const termsOf = (employerName) => [
+const extractTerms = (employerName) => [
   [mdiCardAccountDetails, 'A photo ID and a selfie', 'Government ID, before the clock starts'],
   [mdiShieldLock, 'Software compares the faces', 'On our own server. No face template is kept'],
   [
@@ -46,7 +46,7 @@ export function ConsentPage({ header, employerName, hasAgreed, onAgreeChange, on
         Show that it is you
       </Text>
       <Block>
-        {termsOf(employerName).map(([icon, title, subtitle]) => (
+        {extractTerms(employerName).map(([icon, title, subtitle]) => (
           <ListRow key={title} leading={<Icon path={icon} tone="gold" />} title={title} subtitle={subtitle} />
         ))}
       </Block>

@@ -8,3 +8,5 @@ export const JOB_LIMITS = {
   maxSkillChars: 60,
   maxSalary: 1e10,
 };
+
+export const TITLE_LENGTH_MESSAGE = `The title needs ${JOB_LIMITS.minTitleChars}–${JOB_LIMITS.maxTitleChars} characters.`;

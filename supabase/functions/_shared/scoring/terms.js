@@ -26,7 +26,7 @@ for (const group of SYNONYM_GROUPS.map((words) => words.map(stemmer))) {
 }
 
 /** The stems of a text's meaningful words, each once, so that saying a word again adds nothing. */
-export function termsOf(text) {
+export function extractTerms(text) {
   const words = new Set(splitIntoTokens(text));
   const meaningful = [...words].filter((word) => !EMPTY_WORDS.has(word));
   return [...new Set(meaningful.map((word) => NUMERALS.get(word) ?? stemmer(word)))];
