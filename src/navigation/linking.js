@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { accountPaths, allTabs, guestPaths } from '../config/routes';
 import { settings } from '../config/settings';
-import { guestLinkState, launchUrl } from './guestLinkState';
+import { guestLinkState, getLaunchUrl } from './guestLinkState';
 
 const pathsOf = (names) => Object.fromEntries(names.map((name) => [name, accountPaths[name]]));
 const inTabs = allTabs.flatMap(([, names]) => names);
@@ -19,7 +19,7 @@ export const linking = {
   prefixes: ['foothold://', settings.webOrigin],
   config: { screens: { Account: { screens: accountScreens }, ...guestPaths } },
   // The default gives up on a launch URL after 150 ms, which a cheap phone can exceed.
-  getInitialURL: launchUrl,
+  getInitialURL: getLaunchUrl,
   getStateFromPath(path, config) {
     if (/^\/?a\//i.test(path)) return guestLinkState(path);
     const referral = /^\/?r\/([\w-]+)/i.exec(path)?.[1];

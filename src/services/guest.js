@@ -9,5 +9,21 @@ const { functions } = createClient(settings.supabaseUrl, settings.supabaseKey, {
 
 export const callGuest = (input, file) => invokeFunction(functions, 'guest', input, { file });
 
+const requestLink = (token) => callGuest({ action: 'open', token });
+
+let prefetchedLink = null;
+
+/** Starts the request that the next `openLink(token)` returns, so that it overlaps the first render. */
+export function prefetchLink(token) {
+  const promise = requestLink(token);
+  // The caller of openLink handles the rejection.
+  promise.catch(() => {});
+  prefetchedLink = { token, promise };
+}
+
 /** Fetches the assessment summary for `token`. Read-only: it creates no attempt. */
-export const openLink = (token) => callGuest({ action: 'open', token });
+export function openLink(token) {
+  const promise = prefetchedLink?.token === token ? prefetchedLink.promise : requestLink(token);
+  prefetchedLink = null;
+  return promise;
+}
