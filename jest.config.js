@@ -23,6 +23,7 @@ const onPhone = (platform) => ({
 
 export default {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     { ...inNode, displayName: 'rules', testMatch: PURE_TESTS },
     onPhone('ios'),

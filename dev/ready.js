@@ -6,9 +6,7 @@ import { exportForTests, exportPhoneBundles } from './webBuild.js';
 
 // Everything that tests, screenshots and benchmarks run against.
 await asCommand(async (flags) => {
-  await ensureChromium();
-  await ensureHostedDeno();
-  await startSupabase();
+  await Promise.all([ensureChromium(), ensureHostedDeno(), startSupabase()]);
   await exportForTests();
   if (flags.includes('--phones')) await exportPhoneBundles();
 });

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { run } from '../scripts/support/commands.js';
+import { runExpoExport } from '../scripts/support/runExpoExport.js';
 import { localSupabase } from './localSupabase.js';
 
 export const TEST_BUILD = '.cache/web';
@@ -14,7 +15,6 @@ export const TEST_SENTRY_ORIGIN = 'http://127.0.0.1:54399';
 /** Build settings for the local Supabase, whatever .env says. */
 const testBuildSettings = () => ({
   EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DOTENV: '1',
   EXPO_PUBLIC_SUPABASE_URL: localSupabase().url,
   EXPO_PUBLIC_SUPABASE_KEY: localSupabase().publicKey,
@@ -24,11 +24,11 @@ const testBuildSettings = () => ({
 export const exportForTests = () =>
   run('node', ['scripts/buildWeb.js', TEST_BUILD], { env: testBuildSettings() });
 
-/** The iOS and Android bundles, as text so that tests can read them. */
-export const exportPhoneBundles = () =>
-  run('npx', ['expo', 'export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', PHONE_BUILD], {
-    env: testBuildSettings(),
-  });
+/** Exports the iOS and Android bundles as unminified text, so that tests can search them. */
+export function exportPhoneBundles() {
+  const flags = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--no-minify'];
+  return runExpoExport(PHONE_BUILD, flags, testBuildSettings());
+}
 
 /** Serves a folder as a static host would: gzip, and index.html for any other path. */
 export async function serveFolder(folder = TEST_BUILD) {

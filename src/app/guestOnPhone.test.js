@@ -6,6 +6,8 @@ import { sql } from '../../dev/testing/database';
 import { answerRows } from '../../dev/testing/guests';
 import { toneWav } from '../../dev/testing/sound';
 
+const APP_TRANSFORM_TIMEOUT_MS = 300_000;
+
 const mockSound = new Uint8Array(toneWav());
 const mockRecorderStatus = { isRecording: false, durationMillis: 1000 };
 
@@ -95,6 +97,11 @@ async function start() {
   await press(/^Start · /);
   await phone.findByText(spoken.prompt);
 }
+
+// With an empty Jest cache, transforming the app takes longer than a test's timeout.
+beforeAll(() => {
+  require('../../App');
+}, APP_TRANSFORM_TIMEOUT_MS);
 
 beforeEach(async () => {
   radio.isOn = true;
