@@ -15,7 +15,7 @@ export const inviteDetails = ({ name, email, extra_minutes, revoked_at }) =>
     .filter(Boolean)
     .join(' · ');
 
-// "Okafor, Amara" is greeted as Amara Okafor.
+// "Obi, Ada" is greeted as Ada Obi.
 const greeting = (name) => (name ? `Hello ${name.replace(/^(\S+), (\p{Lu}\p{Ll}+)$/u, '$2 $1')},` : 'Hello,');
 
 export const inviteMessage = ({ invite, assessment, recruiter, webOrigin }) => ({

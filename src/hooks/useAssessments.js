@@ -22,6 +22,7 @@ export const useAssessment = (id) =>
     enabled: Boolean(id),
     staleTime: 'static',
     gcTime: 0,
+    notifyOnChangeProps: ['data', 'error'],
     meta: { transient: true },
   });
 

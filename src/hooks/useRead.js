@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { isAccessLost } from '../lib/queryCache';
 
 /**
@@ -13,12 +13,30 @@ function useEnabledWhileFocused({ queryKey, enabled = true }) {
   const refetchQuery = useEffectEvent(() =>
     queryClient.refetchQueries({ queryKey, exact: true, type: 'active' }, { cancelRefetch: false }),
   );
-  useEffect(() => navigation.addListener('focus', () => refetchQuery()), [navigation]);
-  return () => enabled && navigation.isFocused();
+  const isBlurred = useRef(false);
+
+  useEffect(() => {
+    const removeBlurListener = navigation.addListener('blur', () => {
+      isBlurred.current = true;
+    });
+    const removeFocusListener = navigation.addListener('focus', () => {
+      isBlurred.current = false;
+      refetchQuery();
+    });
+    return () => {
+      removeBlurListener();
+      removeFocusListener();
+    };
+  }, [navigation]);
+
+  return () => enabled && !isBlurred.current;
 }
 
 function omitInaccessibleData(query) {
-  return isAccessLost(query.error) ? { ...query, data: undefined } : query;
+  // A query re-renders its screen only for properties that were read. Both are read here, because a
+  // response can arrive before the screen's deferred content has read them.
+  const { data, error } = query;
+  return data !== undefined && isAccessLost(error) ? { ...query, data: undefined } : query;
 }
 
 /** useQuery for a screen's data. */
@@ -28,10 +46,11 @@ export function useRead(options) {
 
 /** useRead for a list. `queryFn({ pageParam })` resolves to `{ rows, next }`, with `next` null on the last page. */
 export function usePagedRead(options) {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     ...options,
     enabled: useEnabledWhileFocused(options),
   });
+  return omitInaccessibleData(query);
 }

@@ -8,9 +8,7 @@ const inTabs = allTabs.flatMap(([, names]) => names);
 
 const accountScreens = {
   Tabs: {
-    screens: Object.fromEntries(
-      allTabs.map(([tab, names]) => [tab, { initialRouteName: names[0], screens: pathsOf(names) }]),
-    ),
+    screens: Object.fromEntries(allTabs.map(([tab, names]) => [tab, { screens: pathsOf(names) }])),
   },
   ...pathsOf(Object.keys(accountPaths).filter((name) => !inTabs.includes(name))),
 };

@@ -1,2 +1,2 @@
-/** "Northwind Labs · Berlin", leaving out what is empty. */
+/** "Acme · Berlin", leaving out what is empty. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

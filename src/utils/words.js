@@ -11,7 +11,7 @@ function splitName(name) {
 /** "Mei" for "Dr. Mei Tanaka". */
 export const getFirstName = (name) => splitName(name)[0];
 
-/** "AO" for Amara Okafor, "OF" for Oak & Field. */
+/** "AO" for Ada Obi, "OF" for Oak & Field. */
 export function getInitials(name) {
   const letters = splitName(name).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return [letters.shift(), letters.pop()].join('').toUpperCase();
