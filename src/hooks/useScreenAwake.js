@@ -1,11 +1,19 @@
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useId } from 'react';
 import { watchForeground } from '../lib/foreground';
 import { keepAwake } from '../lib/keepAwake';
 
-/** Keeps the screen on. A browser lets go whenever the page is hidden, so each return asks again. */
+/** Holds a wake lock while mounted. A browser drops a hidden page's lock, so it is reacquired on return. */
 export function useScreenAwake() {
   const tag = useId();
-  const [isInFront, setInFront] = useState(true);
-  useEffect(() => watchForeground(setInFront), []);
-  useEffect(() => (isInFront ? keepAwake(tag) : undefined), [isInFront, tag]);
+  useEffect(() => {
+    let releaseWakeLock = keepAwake(tag);
+    const unsubscribe = watchForeground((isActive) => {
+      if (isActive) releaseWakeLock = keepAwake(tag);
+      else releaseWakeLock();
+    });
+    return () => {
+      unsubscribe();
+      releaseWakeLock();
+    };
+  }, [tag]);
 }
