@@ -140,6 +140,7 @@ test("fault 27: the second guest on a phone sees nothing of the first's answers"
   await page.route(GUEST_CALLS, (route) => route.abort());
   await answerBox(page).fill('Private to the first');
   await page.goto(`/a/${assessment.token}`);
+  await expect(shown(page, 'Is this you again?')).toBeVisible();
   await page.unroute(GUEST_CALLS);
   await expect.poll(() => heldText(attemptId)).toEqual({ q1: 'Private to the first' });
 
