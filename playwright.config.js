@@ -7,8 +7,6 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes on its retry is reported as flaky.
-  retries: 1,
   workers: Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
