@@ -1,4 +1,5 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, chromium, expect } from '@playwright/test';
+import { getPermissionAwareLaunchOptions } from '../../dev/chromium.js';
 import { TEST_SENTRY_ORIGIN } from '../../dev/webBuild.js';
 
 export { expect };
@@ -23,9 +24,12 @@ export const test = base.extend({
   /** Opens a page on a phone of its own: signed in as `account`, with any of Playwright's context options. */
   newPhone: async ({ browser, pageErrors }, provide) => {
     const contexts = [];
+    let permissionAwareBrowser;
     await provide(async ({ account, ...options } = {}) => {
       const storageState = account && createStorageState(account);
-      const context = await browser.newContext({
+      if (options.permissions)
+        permissionAwareBrowser ??= await chromium.launch(getPermissionAwareLaunchOptions());
+      const context = await (options.permissions ? permissionAwareBrowser : browser).newContext({
         baseURL: process.env.SITE_ORIGIN,
         storageState,
         ...options,
@@ -39,6 +43,7 @@ export const test = base.extend({
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
+    await permissionAwareBrowser?.close();
   },
 
   page: async ({ newPhone }, provide) => provide(await newPhone()),
