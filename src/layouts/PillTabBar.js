@@ -8,6 +8,7 @@ import {
   mdiMenu,
   mdiTimerOutline,
 } from '@mdi/js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -26,33 +27,39 @@ const TABS = {
   MenuTab: { label: 'Menu', icon: mdiMenu },
 };
 
-export function PillTabBar({ state, navigation, insets }) {
-  function openTab(route, isOpen) {
-    // The open tab's stack hears this and returns to its first screen.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isOpen) navigation.navigate(route.name);
+const Tab = memo(function Tab({ routeKey, routeName, isSelected, navigation }) {
+  const { icon, label } = TABS[routeName];
+  const tone = isSelected ? 'gold' : 'text';
+
+  function selectTab() {
+    // On this event, the selected tab's stack pops to its first screen.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(routeName);
   }
+
+  return (
+    <Touch role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+      <Icon path={icon} tone={tone} />
+      <Text variant="tab" tone={tone}>
+        {label}
+      </Text>
+    </Touch>
+  );
+});
+
+export function PillTabBar({ state, navigation, insets }) {
   return (
     <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
       <View role="tablist" aria-label="Sections" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const isOpen = index === state.index;
-          const tone = isOpen ? 'gold' : 'text';
-          return (
-            <Touch
-              key={route.key}
-              role="tab"
-              aria-selected={isOpen}
-              onPress={() => openTab(route, isOpen)}
-              style={styles.tab}
-            >
-              <Icon path={TABS[route.name].icon} tone={tone} />
-              <Text variant="tab" tone={tone}>
-                {TABS[route.name].label}
-              </Text>
-            </Touch>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            routeKey={key}
+            routeName={name}
+            isSelected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,35 +1,33 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { tabScreens } from '../config/routes';
+import { allTabs, tabScreens } from '../config/routes';
 import { useAccount } from '../hooks/useAccount';
+import { unfocusedSceneStyle } from '../styles/scenes';
 import { PillTabBar } from './PillTabBar';
+import { ScreenStack } from './ScreenStack';
 import { screensInTabs } from './screensInTabs';
 
 const Tabs = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
-const NO_HEADER = { headerShown: false };
 
-function TabStack({ names }) {
+function TabStack({ route }) {
+  const [, names] = allTabs.find(([tab]) => tab === route.name);
   const insets = useSafeAreaInsets();
   // The tab bar already keeps clear of the home bar.
   const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
     <SafeAreaInsetsContext.Provider value={aboveTabBar}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
-        {names.map((name) => (
-          <Stack.Screen key={name} name={name} component={screensInTabs[name]} />
-        ))}
-      </Stack.Navigator>
+      <ScreenStack names={names} components={screensInTabs} />
     </SafeAreaInsetsContext.Provider>
   );
 }
 
-// A tab that is only covered would still take the keyboard focus on the web.
-function tabOptions({ navigation, route }) {
+function getTabOptions({ navigation, route }) {
   const { routes, index } = navigation.getState();
-  return { ...NO_HEADER, sceneStyle: { display: routes[index].key === route.key ? 'flex' : 'none' } };
+  return {
+    headerShown: false,
+    sceneStyle: routes[index].key === route.key ? undefined : unfocusedSceneStyle,
+  };
 }
 
 /** The candidate's tabs or the recruiter's. */
@@ -38,13 +36,11 @@ export function RoleTabs() {
   return (
     <Tabs.Navigator
       backBehavior="history"
-      screenOptions={tabOptions}
+      screenOptions={getTabOptions}
       tabBar={(bar) => <PillTabBar {...bar} />}
     >
-      {Object.entries(tabScreens[role]).map(([tab, names]) => (
-        <Tabs.Screen key={tab} name={tab}>
-          {() => <TabStack names={names} />}
-        </Tabs.Screen>
+      {Object.keys(tabScreens[role]).map((tab) => (
+        <Tabs.Screen key={tab} name={tab} component={TabStack} />
       ))}
     </Tabs.Navigator>
   );

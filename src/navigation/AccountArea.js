@@ -1,26 +1,18 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Splash } from '../components/Splash';
 import { SessionProvider, useSession } from '../context/SessionContext';
 import { UploadsProvider } from '../context/UploadsContext';
 import { useAccountQuery } from '../hooks/useAccount';
+import { ScreenStack } from '../layouts/ScreenStack';
 import { AccountUnreadable } from '../screens/AccountUnreadable';
 import { stackFor } from './stackFor';
 import { stackScreens } from './stackScreens';
-
-const Stack = createNativeStackNavigator();
 
 function AccountStack() {
   const query = useAccountQuery();
   const { userId, signInProgress } = useSession();
   const names = stackFor({ userId, isRecovery: signInProgress.isRecovery, account: query.data });
   if (!names) return query.error ? <AccountUnreadable query={query} /> : <Splash />;
-  return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {names.map((name) => (
-        <Stack.Screen key={name} name={name} component={stackScreens[name]} />
-      ))}
-    </Stack.Navigator>
-  );
+  return <ScreenStack names={names} components={stackScreens} />;
 }
 
 export default function AccountArea() {

@@ -1,13 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { lazy, Suspense } from 'react';
 import { Splash } from '../components/Splash';
+import { createStackNavigator } from '../lib/createStackNavigator';
 import { AssessmentRunner } from '../screens/AssessmentRunner';
 import { GuestEntry } from '../screens/GuestEntry';
 import { navigationTheme } from '../styles/theme';
-import { createRootNavigator } from './createRootNavigator';
 import { linking } from './linking';
 
-const Stack = createRootNavigator();
+const Stack = createStackNavigator();
 
 // The one lazy boundary: a guest downloads nothing behind it.
 const AccountArea = lazy(() => import('./AccountArea'));

@@ -1,5 +1,5 @@
 import { mdiDotsVertical } from '@mdi/js';
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { ReadStatus } from '../../components/ReadStatus';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -15,10 +15,10 @@ import { ResumeTab } from './ResumeTab';
 import { VideosTab } from './VideosTab';
 
 const TABS = [
-  { value: 'resume', label: 'Resume', Content: ResumeTab },
-  { value: 'videos', label: 'Videos', Content: VideosTab },
-  { value: 'results', label: 'Results', Content: ResultsTab },
-  { value: 'history', label: 'History', Content: HistoryTab },
+  { value: 'resume', label: 'Resume', Content: memo(ResumeTab) },
+  { value: 'videos', label: 'Videos', Content: memo(VideosTab) },
+  { value: 'results', label: 'Results', Content: memo(ResultsTab) },
+  { value: 'history', label: 'History', Content: memo(HistoryTab) },
 ];
 
 export function CandidateDetail({ route, navigation }) {

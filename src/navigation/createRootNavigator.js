@@ -1,1 +1,0 @@
-export { createNativeStackNavigator as createRootNavigator } from '@react-navigation/native-stack';

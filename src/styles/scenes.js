@@ -1,0 +1,2 @@
+/** react-native-screens already detaches an unfocused screen. */
+export const unfocusedSceneStyle = undefined;
