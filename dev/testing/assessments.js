@@ -94,3 +94,11 @@ export const addSubmittedAttempts = (assessment, count) =>
      from invites`,
     [assessment.id, assessment.question_set_id, assessment.total_points, count],
   );
+
+/** Adds `count` starts to the assessment's shared link, each `age` (an SQL interval) ago. */
+export const addSharedLinkStarts = (assessment, count, age = '0 seconds') =>
+  sql(
+    `insert into assessment_invites (assessment_id, from_shared_link, started_at)
+     select $1, true, now() - $3::interval from generate_series(1, $2)`,
+    [assessment.id, count, age],
+  );

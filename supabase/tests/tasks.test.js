@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { publicClient } from '../../dev/localSupabase.js';
+import { newRecruiter } from '../../dev/testing/accounts.js';
+import { addSharedLinkStarts, newAssessment } from '../../dev/testing/assessments.js';
 import { invoke } from '../../dev/testing/calls.js';
 import { sql } from '../../dev/testing/database.js';
+import { newKey } from '../../dev/testing/guests.js';
 import { workUntil } from '../../dev/testing/worker.js';
 
 const taskFor = async (input) => (await sql('select * from private.tasks where input = $1', [input]))[0];
@@ -42,4 +45,25 @@ test('a failed task is tried again', async () => {
   await sql(`select private.enqueue_task('worker', $1)`, [input]);
   await workUntil(async () => (await taskFor(input)).tries >= 2);
   expect(await sql('delete from private.tasks where input = $1 returning id', [input])).toHaveLength(1);
+});
+
+test('a rate-limited call does not count as a try', async () => {
+  const assessment = await newAssessment(await newRecruiter());
+  await addSharedLinkStarts(assessment, 1000);
+  const input = {
+    action: 'start',
+    token: assessment.token,
+    key: newKey(),
+    name: 'Ada',
+    email: 'ada@example.test',
+  };
+  const [{ now: enqueuedAt }] = await sql(`select now(), private.enqueue_task('guest', $1)`, [input]);
+
+  const postponedTask = await workUntil(async () => {
+    const task = await taskFor(input);
+    return task.run_after > enqueuedAt && !task.lease && task;
+  });
+
+  await sql('delete from private.tasks where input = $1', [input]);
+  expect(postponedTask.tries).toBe(0);
 });

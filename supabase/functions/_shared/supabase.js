@@ -29,3 +29,9 @@ export const callInternal = (name, input, options) =>
       headers: { [WORKER_SECRET_HEADER]: Deno.env.get('WORKER_SECRET') },
     }),
   );
+
+/** Whether callInternal failed on the host's limit for nested calls. Each worker tick gets a new budget. */
+export const isRateLimitError = ({ context }) =>
+  context?.name === 'RateLimitError' || context?.status === 429;
+
+export const RATE_LIMIT_DELAY_SEC = 2;

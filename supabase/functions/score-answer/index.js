@@ -1,7 +1,7 @@
 import { waitPastAllowance } from '../_shared/ai/allowance.js';
 import { causeOf } from '../_shared/ai/failures.js';
 import { serveActions } from '../_shared/serveActions.js';
-import { callSql } from '../_shared/supabase.js';
+import { callSql, isRateLimitError, RATE_LIMIT_DELAY_SEC } from '../_shared/supabase.js';
 import { uuidField } from '../_shared/uuidField.js';
 import { object } from '../_shared/yup.js';
 import { scoreAnswer } from './scoreAnswer.js';
@@ -33,10 +33,14 @@ async function scoreAttempt(attemptId) {
   return left ? { waitSec: 1 } : {};
 }
 
+function postponeOnLimit(error) {
+  return isRateLimitError(error) ? { waitSec: RATE_LIMIT_DELAY_SEC } : waitPastAllowance(error);
+}
+
 serveActions({
   score: {
     caller: 'worker',
     input: object({ attemptId: uuidField.required() }),
-    run: ({ input }) => scoreAttempt(input.attemptId).catch(waitPastAllowance),
+    run: ({ input }) => scoreAttempt(input.attemptId).catch(postponeOnLimit),
   },
 });
