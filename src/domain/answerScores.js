@@ -5,7 +5,7 @@ export const outOf = (score, points) => `${Number(Number(score).toFixed(2))} / $
 
 /** The points that an answer counts for, or null while it is still to score. */
 export const countedScore = (answer) =>
-  answer?.is_answered ? (answer.override_score ?? answer.suggested_score) : 0;
+  answer?.is_scorable ? (answer.override_score ?? answer.suggested_score) : 0;
 
 export const isBeingScored = (answer) =>
   Boolean(answer?.is_answered) && (answer.score_status ?? 'pending') === 'pending';

@@ -11,6 +11,7 @@ create table public.assessments (
   mode public.link_mode not null,
   -- The shared link. It starts nothing while the mode is 'invite'.
   token text not null unique default private.new_token(),
+  token_issued_at timestamptz not null default now(),
   -- Earlier shared links: they start nothing, but attempts begun from them go on.
   revoked_tokens text[] not null default '{}',
   question_set_id uuid not null,
@@ -47,6 +48,8 @@ create table public.assessment_invites (
   token text not null unique default private.new_token(),
   -- True for the row that a guest gets on starting from a shared link.
   from_shared_link boolean not null default false,
+  -- Shared by an invite and those that invite_again derived from it.
+  invitee_id uuid not null default gen_random_uuid(),
   candidate_id uuid references public.users on delete cascade,
   application_id uuid references public.applications on delete cascade,
   guest_name text check (char_length(guest_name) <= 80),

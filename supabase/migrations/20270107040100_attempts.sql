@@ -53,6 +53,9 @@ create table public.attempt_answers (
   duration_sec numeric,
   is_answered boolean not null
     generated always as (coalesce(value ~ '\S', false) or audio_key is not null) stored,
+  -- Includes a recording that was announced and is still uploading, which must not count as zero.
+  is_scorable boolean not null
+    generated always as (coalesce(value ~ '\S', false) or coalesce(audio_key, audio_hash) is not null) stored,
   writer integer not null,
   revision integer not null,
   saved_at timestamptz not null default now(),

@@ -34,7 +34,7 @@ begin
     (score, answered_count, to_score_count, awaits_scoring_queue) = (
       select coalesce(sum(coalesce(override_score, suggested_score)), 0),
         count(*) filter (where is_answered),
-        count(*) filter (where is_answered and override_score is null and suggested_score is null),
+        count(*) filter (where is_scorable and override_score is null and suggested_score is null),
         coalesce(bool_or(is_answered and score_status is null), false)
       from public.attempt_answers where attempt_id = attempt.id
     )

@@ -40,8 +40,8 @@ begin
   return (private.lock_attempt(held.attempt_id), held.writer)::private.guest_hold;
 end $$;
 
-create function private.invite_from_shared_link(p_assessment_id uuid, p_name text, p_email text) returns uuid
-language plpgsql set search_path = '' as $$
+create function private.invite_from_shared_link(p_assessment public.assessments, p_name text, p_email text)
+returns uuid language plpgsql set search_path = '' as $$
 declare
   max_starts constant integer := 10000;
   max_starts_a_minute constant integer := 1000;
@@ -53,14 +53,15 @@ begin
     perform private.refuse(400, 'bad_input', 'Enter an e-mail address such as name@example.com.');
   end if;
   select count(*) as in_all, count(*) filter (where started_at > now() - interval '1 minute') as lately
-  into starts from public.assessment_invites where assessment_id = p_assessment_id and from_shared_link;
+  into starts from public.assessment_invites
+  where assessment_id = p_assessment.id and from_shared_link and created_at >= p_assessment.token_issued_at;
   if starts.in_all >= max_starts then
     perform private.refuse(403, 'link_full', 'This link has reached its limit of 10,000 people. Ask for a new one.');
   elsif starts.lately >= max_starts_a_minute then
     perform private.refuse(429, 'too_many_starts', 'Over 1,000 people started in the last minute. Try again shortly.');
   end if;
   insert into public.assessment_invites (assessment_id, from_shared_link, guest_name, guest_email)
-  values (p_assessment_id, true, p_name, email) returning id into invite_id;
+  values (p_assessment.id, true, p_name, email) returning id into invite_id;
   return invite_id;
 end $$;
 
@@ -81,6 +82,8 @@ begin
     return public.guest_resume(p_token, p_key, 1);
   end if;
 
+  -- Waits for a concurrent revocation or change of extra time.
+  perform from public.assessment_invites where token = p_token and started_at is null for no key update;
   link := private.find_guest_link(p_token);
   assessment := link.assessment;
   if link.state <> 'ready' then
@@ -89,7 +92,7 @@ begin
     perform private.refuse(400, 'bad_input', 'Enter your name, in at most 80 characters.');
   end if;
 
-  invite := coalesce((link.invite).id, private.invite_from_shared_link(assessment.id, typed_name, p_email));
+  invite := coalesce((link.invite).id, private.invite_from_shared_link(assessment, typed_name, p_email));
   update public.assessment_invites set status = 'started', started_at = now(), guest_name = typed_name
   where id = invite;
   insert into public.assessment_attempts

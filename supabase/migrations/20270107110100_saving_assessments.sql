@@ -144,7 +144,8 @@ create function public.revoke_shared_link(p_id uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
   perform private.own_assessment(p_id);
-  update public.assessments set revoked_tokens = revoked_tokens || token, token = private.new_token()
+  update public.assessments
+  set revoked_tokens = revoked_tokens || token, token = private.new_token(), token_issued_at = now()
   where id = p_id;
 end $$;
 

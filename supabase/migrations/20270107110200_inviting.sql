@@ -10,7 +10,12 @@ from public.assessment_invites invite
 join public.assessments assessment on assessment.id = invite.assessment_id
 left join public.users candidate on candidate.id = invite.candidate_id
 left join public.assessment_attempts attempt on attempt.invite_id = invite.id
-where candidate.deletion_requested_at is null and attempt.deletion_requested_at is null;
+where candidate.deletion_requested_at is null and attempt.deletion_requested_at is null
+  and (invite.started_at is not null or invite.candidate_id is not null or invite.invitee_id not in (
+    select used.invitee_id from public.assessment_attempts hidden
+    join public.assessment_invites used on used.id = hidden.invite_id
+    where hidden.deletion_requested_at is not null
+  ));
 
 -- Locked, so that a Start at the same moment comes wholly before or wholly after the change.
 create function private.lock_own_invite(p_id uuid) returns public.assessment_invites
@@ -74,7 +79,8 @@ begin
   insert into public.assessment_invites (assessment_id, guest_name, guest_email, extra_minutes)
   select p_assessment_id, max(name), email, p_extra_minutes from unnest(emails, names) person (email, name)
   where email not in (
-    select coalesce(existing.email, '') from private.visible_invites existing
+    select coalesce(candidate.email, existing.guest_email, '') from public.assessment_invites existing
+    left join public.users candidate on candidate.id = existing.candidate_id
     where existing.assessment_id = p_assessment_id and not existing.from_shared_link and existing.revoked_at is null
   )
   group by email;
@@ -92,6 +98,7 @@ language plpgsql security definer set search_path = '' as $$
 declare
   earlier constant public.assessment_invites := private.lock_own_invite(p_id);
   fresh_id uuid;
+  fresh_invite jsonb;
 begin
   perform private.begin_inviting(earlier.assessment_id);
   if exists (select from public.applications where id = earlier.application_id and stage = 'Rejected') then
@@ -102,14 +109,18 @@ begin
     and (candidate_id = earlier.candidate_id or guest_email = earlier.guest_email);
   if not found then
     insert into public.assessment_invites
-      (assessment_id, candidate_id, application_id, guest_name, guest_email, extra_minutes)
+      (assessment_id, invitee_id, candidate_id, application_id, guest_name, guest_email, extra_minutes)
     values (
-      earlier.assessment_id, earlier.candidate_id, earlier.application_id,
+      earlier.assessment_id, earlier.invitee_id, earlier.candidate_id, earlier.application_id,
       earlier.guest_name, earlier.guest_email, earlier.extra_minutes
     )
     returning id into fresh_id;
   end if;
-  return (select to_jsonb(invite) from private.visible_invites invite where id = fresh_id);
+  select to_jsonb(invite) into fresh_invite from private.visible_invites invite where id = fresh_id;
+  if not found then
+    perform private.refuse(409, 'deletion_requested', 'This person has asked for their data to be deleted.');
+  end if;
+  return fresh_invite;
 end $$;
 
 create function public.set_extra_time(p_id uuid, p_minutes integer) returns void

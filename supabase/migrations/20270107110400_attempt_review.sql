@@ -97,7 +97,7 @@ begin
     override_score = trim_scale(round(p_score, 2)),
     override_by = case when p_score is not null then auth.uid() end,
     override_at = case when p_score is not null then now() end
-  where attempt_id = p_attempt_id and question_id = p_question_id and is_answered;
+  where attempt_id = p_attempt_id and question_id = p_question_id and is_scorable;
   if not found then
     perform private.refuse(409, 'not_answered', 'There is no answer to score.');
   end if;
@@ -141,7 +141,7 @@ begin
     perform private.refuse(400, 'bad_question', format('This question %s.', problem));
   end if;
   return jsonb_build_object(
-    'rescored', private.replace_answer_key(attempt.assessment_id, question - 'prompt' - 'points', correct)
+    'rescored', private.replace_answer_key(attempt.assessment_id, question - 'points', correct)
   );
 end $$;
 

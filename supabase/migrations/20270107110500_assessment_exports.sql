@@ -16,7 +16,7 @@ begin
       select to_jsonb(attempt) || jsonb_build_object('scores', (
         -- Null is "to score". A question with no answer has 0, and one that was not asked has no entry.
         select jsonb_object_agg(
-          question ->> 'id', case when is_answered then coalesce(override_score, suggested_score) else 0 end
+          question ->> 'id', case when is_scorable then coalesce(override_score, suggested_score) else 0 end
         )
         from public.question_sets cross join jsonb_array_elements(questions) question
         left join public.attempt_answers on attempt_id = attempt.id and question_id = question ->> 'id'

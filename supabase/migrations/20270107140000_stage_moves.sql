@@ -90,6 +90,9 @@ begin
     perform private.refuse(404, 'not_found', 'This assessment is no longer available.');
   end if;
 
+  update public.assessment_invites set candidate_id = p_application.candidate_id, application_id = p_application.id
+  where assessment_id = assessment.id and application_id is null and not from_shared_link
+    and guest_email = (select email from public.users where id = p_application.candidate_id);
   select * into invite from public.assessment_invites
   where application_id = p_application.id and assessment_id = assessment.id and revoked_at is null
   order by created_at desc limit 1;

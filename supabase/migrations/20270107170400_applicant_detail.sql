@@ -24,10 +24,10 @@ language sql stable set search_path = '' as $$
       assessment.title, assessment.mode, assessment.expires_at,
       assessment.time_limit_min + invite.extra_minutes as time_limit_min,
       attempt.id as attempt_id, attempt.deadline, attempt.submitted_at, attempt.identity_check,
-      attempt.score, attempt.max_score, attempt.to_score_count
+      attempt.score, attempt.max_score, attempt.to_score_count, attempt.percent
     from public.assessment_invites invite
     join public.assessments assessment on assessment.id = invite.assessment_id
-    left join public.assessment_attempts attempt on attempt.invite_id = invite.id and attempt.deletion_requested_at is null
+    left join lateral (select * from private.visible_attempts where invite_id = invite.id limit 1) attempt on true
     where invite.application_id = p_application_id
   ) sent
 $$;

@@ -26,14 +26,18 @@ create trigger schedule_purge after update of deletion_requested_at on public.as
   for each row when (old.deletion_requested_at is distinct from new.deletion_requested_at)
   execute function private.schedule_purge('guest');
 
+-- Personal invites to the account's address are linked to it, so that they are hidden and purged with it.
 create function public.request_account_deletion() returns void
 language sql security definer set search_path = '' as $$
-  update public.users set deletion_requested_at = now() where id = auth.uid() and deletion_requested_at is null
+  update public.assessment_invites set candidate_id = users.id from public.users
+  where users.id = auth.uid() and guest_email = users.email and candidate_id is null and not from_shared_link;
+  update public.users set deletion_requested_at = now() where id = auth.uid() and deletion_requested_at is null;
 $$;
 
 create function public.cancel_account_deletion() returns jsonb
 language sql security definer set search_path = '' as $$
-  update public.users set deletion_requested_at = null where id = auth.uid() returning to_jsonb(users)
+  update public.assessment_invites set candidate_id = null where candidate_id = auth.uid() and application_id is null;
+  update public.users set deletion_requested_at = null where id = auth.uid() returning to_jsonb(users);
 $$;
 
 grant execute on function public.request_account_deletion, public.cancel_account_deletion to authenticated;

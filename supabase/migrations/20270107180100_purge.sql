@@ -72,6 +72,9 @@ begin
   returning invite_id into used_invite_id;
   if not found then return; end if;
   perform private.drop_tasks_of(array[p_id]);
+  delete from public.assessment_invites unused using public.assessment_invites used
+  where used.id = used_invite_id and (unused.assessment_id, unused.invitee_id) = (used.assessment_id, used.invitee_id)
+    and unused.started_at is null and unused.candidate_id is null;
   delete from public.assessment_invites where id = used_invite_id and from_shared_link;
   update public.assessment_invites set guest_name = null, guest_email = null where id = used_invite_id;
 end $$;

@@ -1,5 +1,7 @@
+import { retryFor } from '../../dev/retryFor.js';
 import { newRecruiter } from '../../dev/testing/accounts.js';
 import { callAs, newAssessment, newInvite } from '../../dev/testing/assessments.js';
+import { pool, sql } from '../../dev/testing/database.js';
 import { moveDeadline, openLink, startGuest } from '../../dev/testing/guests.js';
 
 const crowd = (count) => Array.from({ length: count }, (_, place) => ({ email: `p${place}@example.test` }));
@@ -65,4 +67,44 @@ test('inviting again gives one fresh link, with the same extra time', async () =
   expect(repeated.id).toBe(fresh.id);
   expect(await openLink(fresh.token)).toMatchObject({ state: 'ready', timeLimitMin: 40 });
   expect(await openLink(token)).toMatchObject({ state: 'submitted' });
+});
+
+test('a deletion request does not make an address eligible for a second invite', async () => {
+  const { invites } = await invite(crowd(1));
+  const guest = await startGuest(invites[0].token);
+  await guest.submit();
+  await guest.call('requestDeletion');
+
+  expect(await invite(crowd(1))).toEqual({ created: 0, invites: [] });
+});
+
+test('a deletion request hides the unused invite that was derived from the attempt', async () => {
+  const { id, token } = await newInvite(recruiter, assessment);
+  const guest = await startGuest(token);
+  await guest.submit();
+  await callAs(recruiter, 'invite_again', { id });
+
+  await guest.call('requestDeletion');
+
+  expect((await call('export_invites')).rows).toEqual([]);
+});
+
+test('Start includes extra time that a concurrent transaction is setting', async () => {
+  const { id, token } = await newInvite(recruiter, assessment);
+  const connection = await pool.connect();
+  await connection.query('begin');
+  await connection.query('update assessment_invites set extra_minutes = 15 where id = $1', [id]);
+
+  const guestPromise = startGuest(token);
+  await retryFor(20_000, async () => {
+    const blocked = await sql('select from pg_stat_activity where $1 = any (pg_blocking_pids(pid))', [
+      connection.processID,
+    ]);
+    expect(blocked).not.toEqual([]);
+  });
+  await connection.query('commit');
+  connection.release();
+
+  const { deadline, startedAt } = await guestPromise;
+  expect(new Date(deadline) - new Date(startedAt)).toBe(45 * 60_000);
 });

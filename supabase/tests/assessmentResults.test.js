@@ -8,7 +8,7 @@ import {
   newInvite,
 } from '../../dev/testing/assessments.js';
 import { sql } from '../../dev/testing/database.js';
-import { moveDeadline, startGuest } from '../../dev/testing/guests.js';
+import { hashOf, moveDeadline, startGuest } from '../../dev/testing/guests.js';
 
 const [choice, ...openQuestions] = fourQuestions;
 
@@ -74,16 +74,29 @@ test('an override keeps the suggested score, with who and when, and outlives a c
   });
 });
 
-test('a corrected key rescores every version with those options, and no other', async () => {
+test('a corrected key rescores every version with that prompt and those options, and no other', async () => {
   const first = await submitChoice('0');
   await editChoice({ options: ['500', '404', '301'] });
   const reordered = await submitChoice('1');
-  await editChoice({ prompt: 'Which status means “not found”?' });
+  await editChoice({ prompt: 'Which status is a client error?' });
   const reworded = await submitChoice('1');
+  await editChoice({ points: 3 });
+  const reweighted = await submitChoice('1');
   const correct = (indexes) => act('correct_answer_key', first, { question_id: 'choice', correct: indexes });
   await expect(correct([0, 1])).rejects.toThrow('only one option');
   expect(await correct([0])).toEqual({ rescored: 2 });
-  expect(await scoresOf(first, reordered, reworded, await submitChoice('0'))).toEqual([2, 2, 0, 2]);
+  expect(await scoresOf(first, reordered, reworded, reweighted, await submitChoice('0'))).toEqual([
+    2, 2, 2, 0, 3,
+  ]);
+});
+
+test('a recording that is still uploading is to score, not zero', async () => {
+  const guest = await startGuest(assessment.token);
+
+  await guest.submit([{ questionId: 'spoken', audioHash: hashOf('not uploaded'), durationSec: 5 }]);
+
+  expect((await results()).rows).toMatchObject([{ percent: null, needs_review: true }]);
+  expect((await exported()).rows[0].scores.spoken).toBeNull();
 });
 
 test('an edit rescores when it changes only the key, and not when it asks something else', async () => {

@@ -1,5 +1,6 @@
 import { publicClient, workerHeaders } from '../../dev/localSupabase.js';
 import { newCandidate, newRecruiter } from '../../dev/testing/accounts.js';
+import { callAs, newAssessment, newInvite } from '../../dev/testing/assessments.js';
 import { must } from '../../dev/testing/calls.js';
 import { sql } from '../../dev/testing/database.js';
 import { openLink, startGuest } from '../../dev/testing/guests.js';
@@ -91,6 +92,31 @@ test("a guest's purge leaves nothing of them, and does not free their invite", a
   await expectPurged(guest.attemptId, [guest.attemptId, guest.name, guest.email]);
   await expect(startGuest(guestInvite.token)).rejects.toMatchObject({ code: 'already_submitted' });
   expect(await filesIn(taker.attemptId)).toHaveLength(2);
+});
+
+test("a guest's purge deletes the unused invite that was derived from their attempt", async () => {
+  const recruiter = await newRecruiter();
+  const invite = await newInvite(recruiter, await newAssessment(recruiter));
+  const guest = await startGuest(invite.token);
+  await guest.submit();
+  await callAs(recruiter, 'invite_again', { id: invite.id });
+
+  await guest.call('requestDeletion');
+  await backdate('assessment_attempts', guest.attemptId);
+
+  await expectPurged(guest.attemptId, [invite.email]);
+});
+
+test("an account's purge covers a personal invite that was sent to its address", async () => {
+  const [recruiter, candidate] = await Promise.all([newRecruiter(), newCandidate()]);
+  const invite = await newInvite(recruiter, await newAssessment(recruiter), { email: candidate.email });
+  const guest = await startGuest(invite.token);
+  await guest.speak('spoken');
+
+  await must(candidate.client.rpc('request_account_deletion'));
+  await backdate('users', candidate.id);
+
+  await expectPurged(candidate.id, [candidate.email, guest.attemptId]);
 });
 
 test('nothing is purged for 7 days, and until then the request can be cancelled', async () => {

@@ -1,5 +1,5 @@
 import { newRecruiter } from '../../dev/testing/accounts.js';
-import { newAssessment } from '../../dev/testing/assessments.js';
+import { addSharedLinkStarts, callAs, newAssessment } from '../../dev/testing/assessments.js';
 import { sql } from '../../dev/testing/database.js';
 import { answerRows, startGuest } from '../../dev/testing/guests.js';
 import { toneWav } from '../../dev/testing/sound.js';
@@ -66,15 +66,22 @@ test.each([
   ['10,000 starts in all', 9999, '2 minutes', refusal('link_full', '10,000')],
 ])('a link takes %s, and its last guest can still repeat Start', async (_, earlier, ago, expected) => {
   const assessment = await newAssessment(recruiter);
-  await sql(
-    `insert into assessment_invites (assessment_id, from_shared_link, started_at)
-     select $1, true, now() - $3::interval from generate_series(1, $2)`,
-    [assessment.id, earlier, ago],
-  );
+  await addSharedLinkStarts(assessment, earlier, ago);
   const { key, attemptId } = await startGuest(assessment.token);
   await expect(startGuest(assessment.token)).rejects.toMatchObject(expected);
   expect(await startGuest(assessment.token, { key })).toMatchObject({ attemptId });
   await sql('delete from assessments where id = $1', [assessment.id]);
+});
+
+test('the link that replaces a full one accepts starts', async () => {
+  const { id } = await newAssessment(recruiter);
+  await addSharedLinkStarts({ id }, 10_000, '2 minutes');
+
+  await callAs(recruiter, 'revoke_shared_link', { id });
+
+  const assessment = await callAs(recruiter, 'read_assessment', { id });
+  expect(await startGuest(assessment.token)).toMatchObject({ status: 'running' });
+  await sql('delete from assessments where id = $1', [id]);
 });
 
 test.each([

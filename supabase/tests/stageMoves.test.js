@@ -1,6 +1,6 @@
 import { publicClient } from '../../dev/localSupabase.js';
 import { newRecruiter } from '../../dev/testing/accounts.js';
-import { newAssessment } from '../../dev/testing/assessments.js';
+import { newAssessment, newInvite } from '../../dev/testing/assessments.js';
 import { must } from '../../dev/testing/calls.js';
 import { answerInterview, answerQuestion } from '../../dev/testing/candidates.js';
 import { sql } from '../../dev/testing/database.js';
@@ -243,4 +243,13 @@ describe('sending an assessment', () => {
       { status: 'submitted', attempt_id: taker.attemptId, identity_check: 'review', score: 2, max_score: 15 },
     ]);
   });
+});
+
+test("sending an assessment reuses the personal invite to the applicant's address", async () => {
+  await addApplicant();
+  const invite = await newInvite(recruiter, { id: assessmentId }, { email: candidate.email });
+
+  await sendAssessment(recruiter, id, assessmentId);
+
+  expect(await rowsOf('assessment_invites')).toMatchObject([{ id: invite.id }]);
 });

@@ -17,7 +17,7 @@ export function MarkedAnswer({ attempt, item, number }) {
   const [sheet, setSheet] = useState(null);
   const [isKeyShown, setKeyShown] = useState(false);
   const isSubmitted = Boolean(attempt.submitted_at);
-  const isScorable = isSubmitted && answer?.is_answered;
+  const isScorable = isSubmitted && answer?.is_scorable;
   const target = { attemptId: attempt.id, questionId: question.id };
   const closeSheet = () => setSheet(null);
 

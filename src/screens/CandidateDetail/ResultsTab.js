@@ -11,7 +11,7 @@ import { useIdentityReview } from '../../hooks/useIdentityReview';
 import { dotted } from '../../utils/dotted';
 import { formatMoment, formatZonedClock } from '../../utils/time';
 import { countOf } from '../../utils/words';
-import { hasIdentityCheck, isSubmitted } from './progress';
+import { hasIdentityCheck } from './progress';
 import { RemindButton } from './ReadyMessage';
 import { SendAssessmentFlow } from './SendAssessmentFlow';
 
@@ -29,19 +29,11 @@ const SUMMARIES = {
 
 function Result({ applicant, invite }) {
   const go = useGo();
-  const { attempt_id: attemptId } = invite;
-  // A percentage would count the answers still to score as zero.
-  const isScored = isSubmitted(invite) && invite.to_score_count === 0;
+  const { attempt_id: attemptId, percent = null } = invite;
   return (
     <Block>
       <ListRow
-        leading={
-          isScored ? (
-            <ScoreRing score={Math.round((100 * invite.score) / invite.max_score)} />
-          ) : (
-            <Disc plain icon={mdiTimerOutline} />
-          )
-        }
+        leading={percent === null ? <Disc plain icon={mdiTimerOutline} /> : <ScoreRing score={percent} />}
         title={invite.title}
         subtitle={SUMMARIES[invite.status](invite)}
         action={invite.status === 'sent' && <RemindButton applicant={applicant} about={{ invite }} />}
