@@ -15,6 +15,12 @@
       :focus-visible { outline: 3px solid #ffd93f; outline-offset: -2px; }
       #warm-ground :focus-visible { outline-color: #14161d; outline-offset: 2px; }
       input:focus-visible, textarea:focus-visible { outline: none; caret-color: #ffd93f; }
+      [data-pressable] { touch-action: manipulation; -webkit-user-select: none; user-select: none; }
+      [data-pressable]:not([aria-disabled]) { cursor: pointer; }
+      @media (hover: hover) {
+        [data-pressable]:not([aria-disabled]):hover { opacity: 0.92; }
+      }
+      [data-pressable]:not([aria-disabled]):active { opacity: 0.6; }
       @media (prefers-reduced-motion: reduce) {
         * { animation: none !important; transition: none !important; }
       }

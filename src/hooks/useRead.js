@@ -21,7 +21,8 @@ function useEnabledWhileFocused({ queryKey, enabled = true }) {
     });
     const removeFocusListener = navigation.addListener('focus', () => {
       isBlurred.current = false;
-      refetchQuery();
+      // In a later task, so that starting the request does not delay the screen's first paint.
+      setTimeout(() => refetchQuery());
     });
     return () => {
       removeBlurListener();

@@ -1,33 +1,25 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { allTabs, tabScreens } from '../config/routes';
 import { useAccount } from '../hooks/useAccount';
-import { unfocusedSceneStyle } from '../styles/scenes';
+import { createTabNavigator } from '../lib/navigators/tabs';
 import { PillTabBar } from './PillTabBar';
 import { ScreenStack } from './ScreenStack';
 import { screensInTabs } from './screensInTabs';
 
-const Tabs = createBottomTabNavigator();
+const Tabs = createTabNavigator();
+const TAB_OPTIONS = { headerShown: false };
 
 function TabStack({ route }) {
   const [, names] = allTabs.find(([tab]) => tab === route.name);
   const insets = useSafeAreaInsets();
   // The tab bar already keeps clear of the home bar.
-  const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0, windowBottom: insets.bottom }), [insets]);
   return (
     <SafeAreaInsetsContext.Provider value={aboveTabBar}>
       <ScreenStack names={names} components={screensInTabs} />
     </SafeAreaInsetsContext.Provider>
   );
-}
-
-function getTabOptions({ navigation, route }) {
-  const { routes, index } = navigation.getState();
-  return {
-    headerShown: false,
-    sceneStyle: routes[index].key === route.key ? undefined : unfocusedSceneStyle,
-  };
 }
 
 /** The candidate's tabs or the recruiter's. */
@@ -36,7 +28,7 @@ export function RoleTabs() {
   return (
     <Tabs.Navigator
       backBehavior="history"
-      screenOptions={getTabOptions}
+      screenOptions={TAB_OPTIONS}
       tabBar={(bar) => <PillTabBar {...bar} />}
     >
       {Object.keys(tabScreens[role]).map((tab) => (

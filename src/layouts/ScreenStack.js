@@ -1,5 +1,5 @@
 import { DeferredContent } from '../components/DeferredContent';
-import { createStackNavigator } from '../lib/createStackNavigator';
+import { createStackNavigator } from '../lib/navigators/stack';
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };

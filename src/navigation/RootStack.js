@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { lazy, Suspense } from 'react';
 import { Splash } from '../components/Splash';
-import { createStackNavigator } from '../lib/createStackNavigator';
+import { createStackNavigator } from '../lib/navigators/stack';
 import { AssessmentRunner } from '../screens/AssessmentRunner';
 import { GuestEntry } from '../screens/GuestEntry';
 import { navigationTheme } from '../styles/theme';
@@ -31,12 +31,7 @@ export function RootStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Account" component={Account} />
         <Stack.Screen name="GuestEntry" component={GuestEntry} getId={byToken} />
-        <Stack.Screen
-          name="AssessmentRunner"
-          component={AssessmentRunner}
-          getId={byToken}
-          options={{ gestureEnabled: false }}
-        />
+        <Stack.Screen name="AssessmentRunner" component={AssessmentRunner} getId={byToken} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
+import { useOptimisticSelection } from './useOptimisticSelection';
 
 /** One choice among `options`, each `{ value, label }`. */
 export function ChipGroup({ label, options, value, onChange }) {
+  const [selectedValue, select] = useOptimisticSelection(value, onChange);
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -11,8 +13,8 @@ export function ChipGroup({ label, options, value, onChange }) {
           key={String(option.value)}
           role="radio"
           label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          selected={option.value === selectedValue}
+          onPress={() => select(option.value)}
         />
       ))}
     </Row>

@@ -1,15 +1,16 @@
 import { memo } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { Empty } from '../Empty';
 import { PullToRefresh } from '../PullToRefresh';
 import { ReadStatus } from '../ReadStatus';
 import { screenContent } from '../Screen';
+import { rowStyle } from './rowStyle';
 
 // FlatList re-renders every mounted cell when it adds a batch.
 const MemoizedRow = memo(function MemoizedRow({ row, renderRow }) {
-  return renderRow(row);
+  return <View style={rowStyle}>{renderRow(row)}</View>;
 });
 
 /**

@@ -1,20 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../styles/theme';
+import { useOptimisticSelection } from '../ChipGroup/useOptimisticSelection';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
 
 /** Switches between views of one screen. Each option is `{ value, label }`. */
 export function Segments({ label, options, value, onChange }) {
+  const [selectedValue, select] = useOptimisticSelection(value, onChange);
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
-        const isSelected = option.value === value;
+        const isSelected = option.value === selectedValue;
         return (
           <Touch
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => select(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text variant="chip" tone={isSelected ? 'gold' : 'text'} center>

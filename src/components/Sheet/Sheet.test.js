@@ -1,7 +1,6 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ThemeWrapper } from '../../../dev/testing/ThemeWrapper';
-import { ToastHost } from '../../app/ToastHost';
 import { useToast } from '../../context/ToastContext';
 import { Button } from '../Button';
 import { Sheet } from '.';
@@ -21,18 +20,11 @@ test('a sheet that replaces another is presented, after a delay on iOS only', as
 });
 
 test("a toast is rendered once, inside the open sheet's Modal", () => {
-  render(
-    <ToastHost>
-      <CopyButton />
-    </ToastHost>,
-    { wrapper: ThemeWrapper },
-  );
+  render(<CopyButton />, { wrapper: ThemeWrapper });
   screen.rerender(
-    <ToastHost>
-      <Sheet title="Message">
-        <CopyButton />
-      </Sheet>
-    </ToastHost>,
+    <Sheet title="Message">
+      <CopyButton />
+    </Sheet>,
   );
 
   fireEvent.press(screen.getByRole('button', { name: 'Copy' }));

@@ -1,4 +1,5 @@
 import { mdiShieldAlert, mdiShieldCheck } from '@mdi/js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Disc } from '../../components/Disc';
@@ -11,7 +12,7 @@ import { formatExperience } from '../../utils/experience';
 import { getInitials } from '../../utils/words';
 import { hasIdentityCheck } from './progress';
 
-export function ApplicantHeading({ applicant }) {
+export const ApplicantHeading = memo(function ApplicantHeading({ applicant }) {
   const identity = applicant.assessments.find(hasIdentityCheck)?.identity_check;
   return (
     <>
@@ -38,7 +39,7 @@ export function ApplicantHeading({ applicant }) {
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   words: { flex: 1 },

@@ -1,11 +1,12 @@
 import { mdiMapMarker } from '@mdi/js';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Row';
 import { space } from '../../styles/theme';
 import { FILTER_PARTS } from './filterParts';
 
-export function FilterChips({ search, onOpen }) {
+export const FilterChips = memo(function FilterChips({ search, onOpen }) {
   return (
     <Row wrap style={styles.chips}>
       {Object.entries(FILTER_PARTS).map(([part, { title, summarise }]) => {
@@ -23,7 +24,7 @@ export function FilterChips({ search, onOpen }) {
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { rowGap: 2, columnGap: 6, marginVertical: -space.xs },

@@ -1,19 +1,13 @@
-import { mdiTuneVariant } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Disc } from '../../components/Disc';
 import { PagedList } from '../../components/PagedList';
-import { Row } from '../../components/Row';
-import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
-import { Touch } from '../../components/Touch';
 import { hasFilters, NO_FILTERS } from '../../domain/jobSearch';
 import { useJobSearch } from '../../hooks/useJobSearch';
-import { radius, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { countOf } from '../../utils/words';
-import { FilterChips } from './FilterChips';
-import { FilterSheet } from './FilterSheet';
 import { JobCard } from './JobCard';
+import { SearchControls } from './SearchControls';
 
 function describeCount({ data, hasNextPage, isPlaceholderData }) {
   if (isPlaceholderData) return 'Searching…';
@@ -24,7 +18,6 @@ function describeCount({ data, hasNextPage, isPlaceholderData }) {
 
 export function Results({ lastSearch, onSearched }) {
   const [search, setSearch] = useState({ keyword: '', ...NO_FILTERS, ...lastSearch });
-  const [openFilter, setOpenFilter] = useState(null);
   const query = useJobSearch(search);
   const change = (changes) => setSearch((current) => ({ ...current, ...changes }));
 
@@ -34,19 +27,7 @@ export function Results({ lastSearch, onSearched }) {
 
   const header = (
     <>
-      <Row>
-        <SearchField
-          grow
-          label="Search jobs"
-          placeholder="Title or skill"
-          value={search.keyword}
-          onChange={(keyword) => change({ keyword })}
-        />
-        <Touch label="All filters" onPress={() => setOpenFilter('all')} style={styles.filters}>
-          <Disc icon={mdiTuneVariant} size={48} />
-        </Touch>
-      </Row>
-      <FilterChips search={search} onOpen={setOpenFilter} />
+      <SearchControls search={search} onChange={change} />
       {query.data && (
         <Text variant="label" role="status" style={styles.count}>
           {describeCount(query)}
@@ -68,22 +49,16 @@ export function Results({ lastSearch, onSearched }) {
   }
 
   return (
-    <>
-      <PagedList
-        query={query}
-        noun="jobs"
-        header={header}
-        empty={describeEmpty()}
-        renderRow={(job) => <JobCard job={job} ownSkills={query.data.pages[0].ownSkills} />}
-      />
-      {openFilter && (
-        <FilterSheet part={openFilter} search={search} onApply={change} onClose={() => setOpenFilter(null)} />
-      )}
-    </>
+    <PagedList
+      query={query}
+      noun="jobs"
+      header={header}
+      empty={describeEmpty()}
+      renderRow={(job) => <JobCard job={job} ownSkills={query.data.pages[0].ownSkills} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { borderRadius: radius.pill },
   count: { paddingLeft: space.sm },
 });

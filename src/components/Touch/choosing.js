@@ -1,9 +1,0 @@
-import { selectionAsync } from 'expo-haptics';
-
-/** What a control that is chosen, rather than pressed, does on this platform. */
-export const choosingProps = (onPress) => ({
-  onPress() {
-    selectionAsync();
-    onPress();
-  },
-});

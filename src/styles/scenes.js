@@ -1,2 +1,0 @@
-/** react-native-screens already detaches an unfocused screen. */
-export const unfocusedSceneStyle = undefined;
