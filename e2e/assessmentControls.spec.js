@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { newRecruiter } from '../dev/testing/accounts.js';
 import { newAssessment } from '../dev/testing/assessments.js';
 import { openLink, startGuest } from '../dev/testing/guests.js';
-import { button, expect, field, shown, test } from './support/fixtures.js';
+import { button, expect, field, shown, tab, test } from './support/fixtures.js';
 import { chooseFromMenu, questionBlock, radio, readyLink, rowOf } from './support/wizard.js';
 
 async function recruiterWith(newPhone, fields) {
@@ -118,4 +118,26 @@ test('a link is revoked, and the assessment closed early and reopened', async ({
   await button(page, 'Save changes').click();
   await expect(button(page, 'Copy link')).toBeVisible();
   expect(await openLink(token)).toMatchObject({ state: 'ready' });
+});
+
+test('a typed invite list survives a reload', async ({ newPhone }) => {
+  const { assessment, page } = await recruiterWith(newPhone, { mode: 'invite' });
+  await page.goto(`/assessments/${assessment.id}/invites`);
+  await button(page, 'Invite people').click();
+  await field(page, 'People').fill('mei@example.test');
+
+  await page.reload();
+  await button(page, 'Invite people').click();
+
+  await expect(field(page, 'People')).toHaveValue('mei@example.test');
+});
+
+test('after a reload into Results, its tab returns to the assessment list', async ({ newPhone }) => {
+  const { assessment, page } = await recruiterWith(newPhone);
+  await page.goto(`/assessments/${assessment.id}`);
+  await expect(button(page, 'Copy link')).toBeVisible();
+
+  await tab(page, 'Assessments').click();
+
+  await expect(page).toHaveURL('/assessments');
 });

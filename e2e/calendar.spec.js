@@ -84,6 +84,22 @@ test('a clash warns, and an interview is cancelled or marked done', async ({ new
   await expect(page.getByRole('button', { name: /Amara Okafor/ })).toHaveText([/Cancelled$/, /Done$/]);
 });
 
+test('a confirmation cannot be dismissed while its request is in flight', async ({ newPhone }) => {
+  const { recruiter, schedule } = await newApplication();
+  const slot = await schedule({ startsAt: '2040-01-10T10:30+01:00' });
+  const page = await newPhone({ account: recruiter });
+  await page.goto(`/calendar/slot?slotId=${slot.id}`);
+  const pendingRequest = new Promise((resolve) => page.route('**/rpc/end_slot', resolve));
+  await button(page, 'Cancel interview').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(button(page, 'Keep it')).toBeDisabled();
+
+  await page.keyboard.press('Escape');
+  await (await pendingRequest).continue();
+
+  await expect(sheet(page)).toContainText('is cancelled');
+});
+
 test('a day of 25 hours shows its repeated hour, and each zone has its own days', async ({ newPhone }) => {
   const { recruiter, schedule } = await newApplication();
   for (const time of ['00:30', '01:30', '22:30']) await schedule({ startsAt: `2040-10-28T${time}Z` });

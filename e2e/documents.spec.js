@@ -44,6 +44,7 @@ test('a scan is named as one, and a new version fills only the chosen parts of t
   await expect(scoreOn(page)).toHaveCount(0);
 
   await chooseFile(page, button(page, 'Upload a new version'), 'amara.docx', docxOf(resumeLines()));
+  await button(page, 'Replace it').click();
   await button(page, 'Review profile changes').click();
   await expect(page.getByRole('checkbox', { name: /Replaces My own words/ })).not.toBeChecked();
   await button(page, 'Update profile').click();

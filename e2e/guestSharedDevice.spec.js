@@ -47,3 +47,12 @@ test("a deletion request covers the device's attempts with the same e-mail, and 
     (await attemptsAt(assessment)).map((attempt) => attempt.deletion_requested_at !== null);
   await expect.poll(getDeletionFlags).toEqual([true, false, true]);
 });
+
+test('the e-mail check has an exit to the app when it is the only screen', async ({ page }) => {
+  const { assessment } = await sitAssessment(page);
+  await page.goto(`/a/${assessment.token}`);
+
+  await button(page, 'Back').click();
+
+  await expect(button(page, 'Sign in')).toBeVisible();
+});

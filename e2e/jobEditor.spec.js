@@ -58,6 +58,25 @@ test('typed text survives a failed save and a reload, and makes one job', async 
   expect(await savedJobs()).toMatchObject([{ title: 'Night Baker', status: 'draft' }]);
 });
 
+test('a save that completes after leaving the editor discards its draft', async ({ newPhone }) => {
+  const page = await newPhone({ account: await newRecruiter() });
+  await page.goto('/dashboard');
+  await button(page, 'Post a job').click();
+  await field(page, 'Title').fill('Night Baker');
+  const pendingSave = new Promise((resolve) =>
+    page.route('**/rest/v1/jobs*', (route) =>
+      route.request().method() === 'POST' ? resolve(route) : route.fallback(),
+    ),
+  );
+  await button(page, 'Save draft').click();
+  const saveRoute = await pendingSave;
+
+  await button(page, 'Back').click();
+  await saveRoute.continue();
+
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain('job/new');
+});
+
 test('check 9: Upload JD fills in the title, skills and description, all editable', async ({ newPhone }) => {
   const { page, savedJobs } = await openEditor(newPhone);
   await tab(page, 'Upload JD').click();

@@ -45,7 +45,9 @@ test('an application goes from Pending to Hired, with each person on their own p
 
   await beginMoveForward(page);
   await button(page, 'Remove question 3').click();
+  await button(page, 'Remove it').click();
   await button(page, 'Remove question 2').click();
+  await button(page, 'Remove it').click();
   await field(page, 'Question 1').fill('Why clinics?');
   await button(page, 'Move to Interviewing').click();
   await expect(shown(page, 'Interview requested')).toBeVisible();

@@ -42,7 +42,7 @@ test('the wizard and the preview', async ({ newPhone }) => {
   await pictureQuestion(page, 2, 'wizard-2-questions');
   await nextStep(page, 3);
   await page.reload();
-  await expect(button(page, 'Start over')).toBeVisible();
+  await expect(button(page, 'Discard')).toBeVisible();
   await picture(page, 'wizard-3');
   await nextStep(page, 4);
   await picture(page, 'wizard-4');

@@ -8,6 +8,9 @@ import { toneWav } from '../../dev/testing/sound';
 
 const APP_TRANSFORM_TIMEOUT_MS = 300_000;
 
+// The app runs on real timers and a real server, so its state also updates outside act().
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
 const mockSound = new Uint8Array(toneWav());
 const mockRecorderStatus = { isRecording: false, durationMillis: 1000 };
 
@@ -41,7 +44,7 @@ jest.mock('expo-audio', () => {
     requestRecordingPermissionsAsync: granted,
     setAudioModeAsync: async () => {},
     useAudioRecorder: () => recorder,
-    useAudioPlayer: () => ({}),
+    useAudioPlayer: () => ({ addListener: () => ({ remove() {} }) }),
     useAudioPlayerStatus: () => ({ currentTime: NaN, duration: NaN }),
   };
 });

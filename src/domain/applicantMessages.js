@@ -1,18 +1,13 @@
 import { accountPaths } from '../config/routes';
 import { formatMoment } from '../utils/time';
-import { countOf, getFirstName } from '../utils/words';
+import { countOf } from '../utils/words';
 import { guestLinkFor } from './guestLink';
+import { composeMessageBody } from './messageBody';
 
 const letter = ({ applicant, recruiter }, subject, paragraphs) => ({
   to: applicant.email,
   subject: `${subject}: ${applicant.job_title} at ${recruiter.employer_name}`,
-  body: [
-    `Hello ${getFirstName(applicant.name)},`,
-    ...paragraphs,
-    `${recruiter.name}\n${recruiter.employer_name}`,
-  ]
-    .filter(Boolean)
-    .join('\n\n'),
+  body: composeMessageBody(applicant.name, recruiter, paragraphs),
 });
 
 /** `parties` is `{ applicant, recruiter, webOrigin }`. */

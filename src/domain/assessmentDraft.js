@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { MAX_TITLE_CHARS, stepForms, timeLimitIn } from './assessmentForm';
+import { createFormDraft } from './formDraft';
 
 const CLOSING_HOUR = 17;
 const USUAL_DAYS_OPEN = 7;
@@ -73,15 +74,11 @@ export const valuesToCopy = (assessment, id) => ({
 export const draftNameFor = ({ assessmentId, copyOf, jobId }) =>
   ['assessment', assessmentId, copyOf, jobId].join('/');
 
-export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
-
-/** Returns only the `values` that differ from `start`, so that restoring the draft does not revert other edits. */
+/** createFormDraft, with each unedited question reduced to its id. Changing only the step makes no draft. */
 export function createDraft(values, start) {
-  const changed = Object.entries(values).filter(
-    ([name, value]) => name !== 'id' && !isSame(value, start[name]),
-  );
-  if (changed.every(([name]) => name === 'step')) return null;
-  const draft = { id: values.id, ...Object.fromEntries(changed) };
+  const changes = createFormDraft({ ...values, step: start.step }, start);
+  if (!changes) return null;
+  const draft = { ...changes, ...(values.step !== start.step && { step: values.step }) };
   const untouched = new Set(start.questions.map((question) => JSON.stringify(question)));
   const idOrEdited = (question) => (untouched.has(JSON.stringify(question)) ? question.id : question);
   return { ...draft, ...(draft.questions && { questions: draft.questions.map(idOrEdited) }) };

@@ -10,7 +10,7 @@ function readMinutes(text) {
       text,
       NaN,
     ];
-  return hours * 60 + Number(minutes);
+  return Math.round(hours * 60) + Number(minutes);
 }
 
 const readPoints = (text) => Number(/^(\d*\.?\d+) *(?:pts?|points?)?$/.exec(text)?.[1]);
@@ -24,8 +24,8 @@ const typedNumber = (read, least, most, message) =>
     .max(most, message);
 
 /** Whole minutes, as people type them: "45", "45 min", "1.5 h", "1h30" or "1:30". */
-export const minutesField = (least) =>
-  typedNumber(readMinutes, least, MAX_MINUTES, `Enter ${least} to ${MAX_MINUTES} minutes.`).integer(
+export const minutesField = (minimum, maximum = MAX_MINUTES) =>
+  typedNumber(readMinutes, minimum, maximum, `Enter ${minimum} to ${maximum} minutes.`).integer(
     'Use whole minutes.',
   );
 

@@ -1,4 +1,5 @@
-import { object } from 'yup';
+import { object, string } from 'yup';
+import { readGuestLink } from './guestLink';
 import { emailField, nameField } from './personFields';
 
 export const entrySchema = ({ isShared }) =>
@@ -12,3 +13,13 @@ export const returningSchema = (usedEmails) =>
       (email) => !email || usedEmails.includes(email),
     ),
   });
+
+export const pastedLinkForm = object({
+  link: string()
+    .required('Paste the link from your invitation.')
+    .test(
+      'link',
+      'This is not a whole assessment link. Copy it again, up to its last character.',
+      (link) => !link || Boolean(readGuestLink(link)),
+    ),
+});

@@ -1,5 +1,6 @@
 import { formatMoment } from '../utils/time';
 import { guestLinkFor } from './guestLink';
+import { composeMessageBody } from './messageBody';
 
 const BADGES = {
   sent: { label: 'Sent', tone: 'text' },
@@ -15,19 +16,12 @@ export const inviteDetails = ({ name, email, extra_minutes, revoked_at }) =>
     .filter(Boolean)
     .join(' · ');
 
-// "Obi, Ada" is greeted as Ada Obi.
-const greeting = (name) => (name ? `Hello ${name.replace(/^(\S+), (\p{Lu}\p{Ll}+)$/u, '$2 $1')},` : 'Hello,');
-
 export const inviteMessage = ({ invite, assessment, recruiter, webOrigin }) => ({
   to: invite.email,
   subject: `${assessment.title}: an invitation from ${recruiter.employer_name}`,
-  body: [
-    greeting(invite.name),
+  body: composeMessageBody(invite.name, recruiter, [
     `Here is your personal link to “${assessment.title}”. It works on a phone or computer, with no account:\n${guestLinkFor(webOrigin, invite.token)}`,
     `Start by ${formatMoment(assessment.expires_at)}. From then you have ${assessment.time_limit_min + invite.extra_minutes} minutes, and the clock does not pause.`,
     assessment.mode === 'verified' && 'You will be asked for a selfie and a photo of your ID first.',
-    `${recruiter.name}\n${recruiter.employer_name}`,
-  ]
-    .filter(Boolean)
-    .join('\n\n'),
+  ]),
 });

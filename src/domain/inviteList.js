@@ -16,6 +16,7 @@ const BRACKETED_NAME = /^ *\([^()@]*\)/;
 const NAME_AT_END_OF_CELL = /^ +\p{L}[^@,;|\t]*([,;|\t]|$)/u;
 const EDGES = /^[\s:<>()[\]"“”„«»'‘’–—.-]+|[\s:<>([\]"“”„«»'‘’–—-]+$/g;
 const JOINING_WORD = /^[>)\] ]*(?:and|&|(?:to|cc|bcc):)(?:\s|$)|mailto:/gi;
+const SURNAME_PARTICLES = /^(?:(?:da|de|del|den|der|di|dos|du|la|van|von) )+/i;
 // Meant as an address, but not one: "amara.example.com" or "amara at example.com".
 const BROKEN_ADDRESS = /@|^\S+\.(com|org|net|edu|io)$| at \S+\.\w/i;
 
@@ -34,7 +35,7 @@ const cellsIn = (text) =>
 function nameAmong(cells, isMailStyle) {
   const broken = cells.filter((cell) => BROKEN_ADDRESS.test(cell));
   const words = cells.filter((cell) => !broken.includes(cell));
-  const isSplitName = words.length > 1 && !words[0].includes(' ');
+  const isSplitName = words.length > 1 && !words[0].replace(SURNAME_PARTICLES, '').includes(' ');
   // Outlook writes "Okafor, Amara <…>"; a spreadsheet has the first and last names in two columns.
   if (isSplitName && (!isMailStyle || words.length === 2))
     return { name: words.slice(0, 2).join(isMailStyle ? ', ' : ' '), strays: broken };

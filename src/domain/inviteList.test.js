@@ -69,3 +69,10 @@ test('a name after an address belongs to that address, even if other addresses h
     { name: null, email: 'luis@example.com' },
   ]);
 });
+
+test('a surname with a particle stays with its first name', () => {
+  expect(readInviteList('De Souza, Anna <anna@example.com>')).toMatchObject({
+    people: [{ name: 'De Souza, Anna' }],
+    unread: [],
+  });
+});

@@ -1,4 +1,5 @@
-import { BLANK_JOB, jobSchema, planFill } from './jobForm';
+import { planFill } from './jobFill';
+import { BLANK_JOB, jobSchema } from './jobForm';
 
 const READ = {
   title: 'Support Lead',

@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { keysShowing } from './impliedSkills';
 import { salaryFields } from './salary';
 import { canonicalSkill, skillField, skillKey, uniqueSkills } from './skills';
 
@@ -53,6 +54,6 @@ export function searchFilters({ keyword, skills, ...filters }) {
 /** A job's skills, parted into those that the candidate has and the others. */
 export function splitSkills(skills, ownSkills) {
   const ownKeys = new Set(ownSkills.map(skillKey));
-  const owned = skills.filter((skill) => ownKeys.has(skillKey(skill)));
+  const owned = skills.filter((skill) => keysShowing(skill).some((key) => ownKeys.has(key)));
   return { owned, others: skills.filter((skill) => !owned.includes(skill)) };
 }

@@ -3,6 +3,7 @@ import { FUNCTION_NAME } from '../../supabase/functions/_shared/rules/functionNa
 import { QUESTION_LIMITS as LIMITS } from '../../supabase/functions/_shared/rules/questions';
 import { withoutBullet } from '../utils/bullets';
 import { wholeNumberField } from './assessmentNumbers';
+import { formatArguments } from './testCases';
 
 export { QUESTION_LIMITS, QUESTION_TYPES } from '../../supabase/functions/_shared/rules/questions';
 
@@ -54,7 +55,7 @@ export const fieldsOf = (question) => ({
   functionName: question.functionName ?? '',
   // Arguments are edited as they stand in a call, without the brackets of the stored list.
   testCases: (question.testCases ?? []).map(({ args, expected }) => ({
-    args: args.trim().slice(1, -1),
+    args: formatArguments(args),
     expected,
   })),
   keyPoints: (question.keyPoints ?? []).join('\n'),

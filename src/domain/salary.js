@@ -1,13 +1,23 @@
 import { string } from 'yup';
+import { CURRENCY_CODES } from '../data/currencyCodes';
 import { JOB_LIMITS } from './jobLimits';
 
 const SYMBOLS = { USD: '$', EUR: '€', GBP: '£', INR: '₹' };
-const MULTIPLES = { '': 1, k: 1e3, m: 1e6 };
-const CURRENCY_MARK = /[$€£¥₹]|^[a-z]{3}|[a-z]{3}$|[.,]-$/g;
-const COMMON_CURRENCY_CODE = /usd|eur|gbp|inr|chf|cad|aud|jpy/i;
-const UPPERCASE_CURRENCY_CODE = /[A-Z]{3}/;
+const MULTIPLIERS = {
+  '': 1,
+  k: 1e3,
+  lac: 1e5,
+  lakh: 1e5,
+  lakhs: 1e5,
+  lpa: 1e5,
+  m: 1e6,
+  mil: 1e6,
+  million: 1e6,
+};
+const CURRENCY_CODE = new RegExp(`(?<=^|[^a-z]|\\d[km])(?:${CURRENCY_CODES.join('|')})(?![a-z])`, 'i');
+const CURRENCY_MARK = /[$€£¥₹]|[.,]-$/g;
 // A point or comma before three digits groups thousands, as in 50.000 and 1,20,000. Any other starts the cents.
-const AMOUNT = /^(\d{1,3}(?:[.,]\d{2,3})*[.,]\d{3}(?![km])|\d+)(?:[.,](\d{1,3}))?([km]?)$/;
+const AMOUNT = /^(\d{1,3}(?:[.,]\d{2,3})*[.,]\d{3}(?![a-z])|\d+)(?:[.,](\d{1,3}))?([a-z]*)$/;
 
 export const PERIOD_WORDS = { year: 'a year', month: 'a month', hour: 'an hour' };
 
@@ -16,17 +26,18 @@ export function parseAmount(text = '') {
   if (!text.trim()) return null;
   const bare = text
     .normalize('NFKC')
+    .replace(CURRENCY_CODE, '')
     .toLowerCase()
     .replace(/[\s'’_]/g, '')
     .replace(CURRENCY_MARK, '');
-  const [, whole, cents = '0', multiple] = AMOUNT.exec(bare) ?? [];
+  const [, whole, cents = '0', suffix] = AMOUNT.exec(bare) ?? [];
   if (!whole) return NaN;
-  return Math.round(Number(`${whole.replace(/\D/g, '')}.${cents}`) * MULTIPLES[multiple] * 100) / 100;
+  return Math.round(Number(`${whole.replace(/\D/g, '')}.${cents}`) * MULTIPLIERS[suffix] * 100) / 100;
 }
 
 /** The currency that `text` names by symbol or code, or `currentCurrency` if it names none. */
 export function detectCurrency(text, currentCurrency) {
-  const code = COMMON_CURRENCY_CODE.exec(text) ?? UPPERCASE_CURRENCY_CODE.exec(text);
+  const code = CURRENCY_CODE.exec(text);
   if (code) return code[0].toUpperCase();
   const symbolCurrency = Object.keys(SYMBOLS).find((currency) => text.includes(SYMBOLS[currency]));
   // Many currencies use "$", so it does not override one that has no symbol of its own in SYMBOLS.

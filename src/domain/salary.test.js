@@ -15,6 +15,7 @@ test.each([
   '50.000,00 €',
   'CHF 50’000.-',
   '50k EUR',
+  '50kEUR',
   '５００００',
   '0.05m',
 ])('%s is fifty thousand', (text) => expect(parseAmount(text)).toBe(50_000));
@@ -25,8 +26,10 @@ test.each([
   ['52.5k', 52_500],
   ['1.250k', 1250],
   ['12,50,000', 1_250_000],
+  ['12 LPA', 1_200_000],
+  ['1 mil', 1_000_000],
   [' ', null],
-  ...['lots', '-5', '50-60k', '1e5', '5..0', 'k', '€'].map((text) => [text, NaN]),
+  ...['lots', '60k OTE', '-5', '50-60k', '1e5', '5..0', 'k', '€'].map((text) => [text, NaN]),
 ])('%j is %d', (text, amount) => expect(parseAmount(text)).toBe(amount));
 
 test('an amount shown in a form is read back unchanged', () => {
@@ -55,6 +58,7 @@ test.each([
   ['$50k', 'EUR', 'USD'],
   ['$50k', 'CAD', 'CAD'],
   ['50k', 'GBP', 'GBP'],
+  ['60k OTE', 'GBP', 'GBP'],
 ])('typing %j while the currency is %s selects %s', (text, currentCurrency, expectedCurrency) => {
   expect(detectCurrency(text, currentCurrency)).toBe(expectedCurrency);
 });

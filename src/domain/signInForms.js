@@ -1,6 +1,5 @@
 import { object, string } from 'yup';
-import { readGuestLink } from './guestLink';
-import { emailField, nameField } from './personFields';
+import { emailField } from './personFields';
 
 export const MIN_PASSWORD_CHARS = 8;
 const MAX_PASSWORD_CHARS = 72;
@@ -20,23 +19,4 @@ export const codeForm = object({
     .transform((value) => value.normalize('NFKC').replace(/[\s.-]/g, ''))
     .required('Enter the code from the e-mail.')
     .matches(/^\d{6}$/, 'The code has six digits.'),
-});
-
-export const accountForm = object({
-  role: string().required('Choose one to go on.'),
-  name: nameField(),
-  employerName: string().when('role', {
-    is: 'recruiter',
-    then: () => nameField('Enter the employer that you hire for.'),
-  }),
-});
-
-export const pastedLinkForm = object({
-  link: string()
-    .required('Paste the link from your invitation.')
-    .test(
-      'link',
-      'This is not a whole assessment link. Copy it again, up to its last character.',
-      (link) => !link || Boolean(readGuestLink(link)),
-    ),
 });

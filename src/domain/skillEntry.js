@@ -1,8 +1,8 @@
+import { withoutBullet } from '../utils/bullets';
 import { JOB_LIMITS } from './jobLimits';
 import { skillField, uniqueSkills } from './skills';
 
 const SEPARATOR = /[,;|\n\r\t•·，、]/;
-const LIST_MARK = /^\s*(?:[-–*]|\d+[.)])\s+/;
 
 export const endsASkill = (text) => SEPARATOR.test(text);
 
@@ -14,7 +14,7 @@ function splitSlashedSkills(text) {
 
 /** Adds a typed or pasted list to `skills`. What does not fit comes back as `rest`, with the `problem`. */
 export function addSkills(skills, text, max) {
-  const typed = text.split(SEPARATOR).flatMap((part) => splitSlashedSkills(part.replace(LIST_MARK, '')));
+  const typed = text.split(SEPARATOR).flatMap((part) => splitSlashedSkills(withoutBullet(part)));
   const all = uniqueSkills([...skills, ...typed]);
   const kept = all.filter((name) => name.length <= JOB_LIMITS.maxSkillChars).slice(0, max);
   const rest = all.filter((name) => !kept.includes(name)).join(', ');

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { formatClock, formatMoment, formatZone, formatZonedClock } from '../utils/time';
-import { getFirstName } from '../utils/words';
+import { composeMessageBody } from './messageBody';
 
 const WEB_LINK = /https?:\/\/[^\s<>"]*[^\s<>".,;)]/i;
 const BARE_LINK = /^(?:[a-z\d-]+\.)+[a-z]{2,}\/\S+$/i;
@@ -34,11 +34,9 @@ export function slotMessage(slot, recruiter) {
   return {
     to: slot.candidateEmail,
     subject: `${subject}: ${slot.jobTitle} at ${recruiter.employer_name}`,
-    body: [
-      `Hello ${getFirstName(slot.candidateName)},`,
+    body: composeMessageBody(slot.candidateName, recruiter, [
       `Your interview for ${slot.jobTitle} ${news} ${formatMoment(slot.startsAt)}.`,
       occasion === 'cancelled' ? 'I am sorry for the change of plan.' : details,
-      `${recruiter.name}\n${recruiter.employer_name}`,
-    ].join('\n\n'),
+    ]),
   };
 }

@@ -25,12 +25,18 @@ function createNavigationActions(navigation) {
       if (findTab(screen)) navigateInTabs(navigation, screen, params);
       else navigation.replace(screen, params);
     },
+    push: (screen, params) => navigation.push(screen, params),
     /** From a guest screen to Welcome, or to the signed-in user's last screen. */
     home: () => navigation.popTo('Account'),
     // After a reload the stack has one route, so it is replaced by the stack's initial screen.
     back() {
       const { index, routeNames } = navigation.getState();
       return index > 0 ? navigation.goBack() : navigation.replace(routeNames[0]);
+    },
+    /** Goes back, or to `tabScreen` if the stack has no previous route. */
+    backOrTo(tabScreen) {
+      if (navigation.getState().index > 0) navigation.goBack();
+      else navigateInTabs(navigation, tabScreen);
     },
   };
 }

@@ -1,28 +1,44 @@
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
-
-// An id or a status is set by the app, so it is no change of the person's.
-const textOf = ({ id, status, ...values }) => JSON.stringify(values);
+import { applyFormDraft, createFormDraft } from '../domain/formDraft';
 
 /**
- * A Formik form whose changes are kept in `draft`, a useFormDraft that has been read. It starts from the kept
- * values, or else from `makeValues()`, which `startOver` goes back to.
+ * A Formik form whose changes to `createBaseline()` are persisted in a useFormDraft that has been read.
+ * `createDraft` and `applyDraft` convert between values and the stored draft; other options go to Formik.
  */
-export function useKeptForm({ stored, keep, discard }, makeValues, options) {
-  const [fresh] = useState(makeValues);
+export function useKeptForm(
+  { stored, keep, discard },
+  createBaseline,
+  { createDraft = createFormDraft, applyDraft = applyFormDraft, ...formikOptions },
+) {
+  const [baseline, setBaseline] = useState(createBaseline);
+  const [initialValues] = useState(() => applyDraft(stored, baseline));
   const [isRestored, setRestored] = useState(Boolean(stored));
-  const form = useFormik({ initialValues: stored ?? fresh, ...options });
+  const form = useFormik({ initialValues, ...formikOptions });
   const { values } = form;
 
   useEffect(() => {
-    if (textOf(values) === textOf(fresh)) discard();
-    else keep(values);
-  }, [values, fresh, keep, discard]);
+    const draft = createDraft(values, baseline);
+    if (draft) keep(draft);
+    else discard();
+  }, [values, baseline, createDraft, keep, discard]);
 
-  function startOver() {
-    form.resetForm({ values: fresh });
+  function resetValues(nextValues) {
+    form.resetForm({ values: nextValues });
     setRestored(false);
   }
 
-  return { form, isRestored, startOver };
+  function startOver() {
+    const nextBaseline = createBaseline();
+    setBaseline(nextBaseline);
+    resetValues(nextBaseline);
+  }
+
+  /** Discards the draft once `mutation` succeeds, even after unmounting. `onSuccess` runs only while mounted. */
+  function saveAndDiscardDraft(mutation, variables, onSuccess) {
+    // The form renders `mutation.error`.
+    mutation.mutateAsync(variables, { onSuccess }).then(discard, () => {});
+  }
+
+  return { form, baseline, isRestored, resetValues, startOver, saveAndDiscardDraft };
 }

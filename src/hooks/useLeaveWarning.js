@@ -1,28 +1,24 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { standUp } from '../services/seats';
 import { useHardwareBack } from './useHardwareBack';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useLeaveGuard } from './useLeaveGuard';
 
-/** Requires confirmation before navigation, the back button or a page unload leaves a running attempt. */
+/** Requires confirmation before leaving a running attempt. `prompt` then holds ConfirmSheet's two handlers. */
 export function useLeaveWarning(token) {
   const navigation = useNavigation();
-  const [step, setStep] = useState('staying');
-  const isGuarded = step !== 'leaving';
+  const guard = useLeaveGuard(true);
 
-  usePreventRemove(isGuarded, () => setStep('asking'));
-  useHardwareBack(() => setStep('asking'));
-  useUnloadWarning(isGuarded);
-
-  useEffect(() => {
-    if (step !== 'leaving') return;
+  function requestLeave() {
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('GuestEntry', { token });
-  }, [step, navigation, token]);
+  }
 
-  return {
-    isAsking: step === 'asking',
-    ask: () => setStep('asking'),
-    stay: () => setStep('staying'),
-    leave: () => setStep('leaving'),
-  };
+  function confirmLeave() {
+    // A confirmed action emits no second `beforeRemove`, on which useRunningAttempt would release the attempt.
+    standUp();
+    guard.question.onConfirm();
+  }
+
+  useHardwareBack(requestLeave);
+  return { prompt: guard.question && { ...guard.question, onConfirm: confirmLeave }, requestLeave };
 }

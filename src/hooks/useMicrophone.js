@@ -28,7 +28,11 @@ function getCurrentTake(recorder) {
 
 const createMicrophone = (recorder) => ({
   /** 'denied' or 'missing' if that is known without asking the person; otherwise null. */
-  knownProblem: async () => ((await getRecordingPermissionsAsync()).status === 'denied' ? 'denied' : null),
+  async knownProblem() {
+    // Android also reports an expired one-time grant as denied, and can then ask again.
+    const { status, canAskAgain } = await getRecordingPermissionsAsync();
+    return status === 'denied' && !canAskAgain ? 'denied' : null;
+  },
 
   /** Asks for access. Resolves to 'denied', 'missing' or null. */
   requestAccess: async () => ((await requestRecordingPermissionsAsync()).granted ? null : 'denied'),

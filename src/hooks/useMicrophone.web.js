@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { SPEECH_BITS_PER_SEC } from '../config/speech';
+import { openMediaStream, stopMediaStream } from '../lib/mediaStream';
 
 // AAC comes first because every phone can play it.
 const FORMATS = ['audio/mp4;codecs=mp4a.40.2', 'audio/webm', 'audio/mp4', 'audio/ogg'];
 const CHUNK_DURATION_MS = 500;
 
-const openStream = async () => navigator.mediaDevices.getUserMedia({ audio: { channelCount: 1 } });
-const closeStream = (stream) => stream.getTracks().forEach((track) => track.stop());
+const openStream = () => openMediaStream({ audio: { channelCount: 1 } });
 
 function createLevelMeter(stream) {
   const context = new AudioContext();
@@ -53,7 +53,7 @@ function startTake(stream) {
     }),
     stop() {
       if (recorder.state !== 'inactive') recorder.stop();
-      closeStream(stream);
+      stopMediaStream(stream);
       meter.close();
       return finalTake;
     },
@@ -72,7 +72,7 @@ function createMicrophone() {
     },
     requestAccess: () =>
       openStream().then(
-        (stream) => closeStream(stream) ?? null,
+        (stream) => stopMediaStream(stream) ?? null,
         (error) => (error.name === 'NotAllowedError' ? 'denied' : 'missing'),
       ),
     async start() {

@@ -1,15 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { PHOTO_QUALITY, photoCrop } from '../domain/photoCrop';
+import { openMediaStream, stopMediaStream } from '../lib/mediaStream';
 
 const FACING_MODES = { front: 'user', back: 'environment' };
 
-const stopStream = (stream) => stream.getTracks().forEach((track) => track.stop());
-
-// Async, so that a page with no mediaDevices rejects like one with no camera.
-const openCamera = async (facing) =>
-  navigator.mediaDevices.getUserMedia({
-    video: { facingMode: FACING_MODES[facing], width: 1920, height: 1440 },
-  });
+const openCamera = (facing) =>
+  openMediaStream({ video: { facingMode: FACING_MODES[facing], width: 1920, height: 1440 } });
 
 function capturePhoto(video) {
   const { x, y, side, sentSide } = photoCrop(video.videoWidth, video.videoHeight);
@@ -40,7 +36,7 @@ export function usePhotoCamera(facing) {
     );
     return () => {
       isMounted = false;
-      streamPromise.then(stopStream, () => {});
+      streamPromise.then(stopMediaStream, () => {});
     };
   }, [facing, retryCount]);
 

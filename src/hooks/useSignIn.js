@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
 import { endSignIn } from '../services/session';
 import { choosePassword, enterCode, sendCode, signInWithPassword, signUp } from '../services/signIn';
@@ -14,10 +15,11 @@ export function useSignIn() {
     sendCode,
     enterCode,
     choosePassword,
-    signOut: endSignIn,
     pendingEmail: signInProgress.email ?? '',
     sentCodePurpose: signInProgress.sentCodePurpose,
     setPendingEmail: (email, sentCodePurpose) => setSignInProgress({ email, sentCodePurpose }),
     endRecovery: () => setSignInProgress({ isRecovery: false }),
   };
 }
+
+export const useSignOut = () => useMutation({ mutationFn: () => endSignIn() });

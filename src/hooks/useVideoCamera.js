@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import { useEffect, useState } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { extensionOf } from '../domain/recordings';
 import { watchForeground } from '../lib/foreground';
 
@@ -24,6 +25,16 @@ async function isAllowed() {
 export function useVideoCamera() {
   const [status, setStatus] = useState('asking');
   const [view, setView] = useState(null);
+  const [isRecording, setRecording] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const windowOrientation = width > height ? 'landscape' : 'portrait';
+  const [orientation, setOrientation] = useState(windowOrientation);
+
+  // Android fixes a video's rotation when the camera mounts, so it is remounted after a rotation between takes.
+  if (Platform.OS === 'android' && status === 'ready' && !isRecording && orientation !== windowOrientation) {
+    setOrientation(windowOrientation);
+    setStatus('starting');
+  }
 
   useEffect(() => {
     if (status === 'asking') ask().then(setStatus, () => setStatus('unavailable'));
@@ -33,6 +44,7 @@ export function useVideoCamera() {
   }, [status]);
 
   const preview = {
+    orientation,
     onView: setView,
     onReady: () => setStatus('ready'),
     onFailed: () => setStatus('unavailable'),
@@ -43,8 +55,11 @@ export function useVideoCamera() {
     retry: () => setStatus('asking'),
     stop: () => view?.stopRecording(),
     async record(maxSec) {
+      setRecording(true);
       // iOS heeds the bit rate only with a codec named, and its default, HEVC, does not play in every browser.
-      const { uri } = await view.recordAsync({ maxDuration: maxSec, codec: 'avc1' });
+      const { uri } = await view
+        .recordAsync({ maxDuration: maxSec, codec: 'avc1' })
+        .finally(() => setRecording(false));
       return { uri, extension: extensionOf(uri) };
     },
   };

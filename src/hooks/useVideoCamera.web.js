@@ -1,13 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { VIDEO_BITS_PER_SEC } from '../domain/recordings';
+import { openMediaStream, stopMediaStream } from '../lib/mediaStream';
 
 const DEVICES = { audio: true, video: { facingMode: 'user', width: 640, height: 480 } };
 const AUDIO_BITS_PER_SEC = 64_000;
 // The one that plays on the most phones comes first.
 const FORMATS = ['video/mp4;codecs=avc1.42E01F,mp4a.40.2', 'video/mp4', 'video/webm'];
-
-const switchOff = (stream) => stream.getTracks().forEach((track) => track.stop());
-const openDevices = async () => navigator.mediaDevices.getUserMedia(DEVICES);
 
 // By the next take, the one before has been stored or turned down, and its memory can go.
 let latestUri;
@@ -24,10 +22,10 @@ export function useVideoCamera() {
   const recorder = useRef(null);
 
   useEffect(() => {
-    const opening = openDevices().then(
+    const opening = openMediaStream(DEVICES).then(
       (opened) => {
         function lose() {
-          switchOff(opened);
+          stopMediaStream(opened);
           setCamera({ status: 'unavailable' });
         }
         opened.getTracks().forEach((track) => track.addEventListener('ended', lose));
@@ -36,7 +34,7 @@ export function useVideoCamera() {
       },
       (error) => setCamera({ status: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' }),
     );
-    return () => void opening.then((opened) => opened && switchOff(opened));
+    return () => void opening.then((opened) => opened && stopMediaStream(opened));
   }, [tries]);
 
   async function record() {

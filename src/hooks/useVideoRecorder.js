@@ -1,9 +1,9 @@
-import { useEffect, useId, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppError } from '../domain/errors';
 import { MIN_TAKE_SEC } from '../domain/recordings';
 import { watchBackground, watchForeground } from '../lib/foreground';
-import { keepAwake } from '../lib/keepAwake';
 import { useDeviceSettings } from './useDeviceSettings';
+import { useScreenAwake } from './useScreenAwake';
 import { useVideoCamera } from './useVideoCamera';
 
 const TICK_MS = 200;
@@ -50,8 +50,7 @@ export function useVideoRecorder({ maxSec, onStart, onRecorded, onFailed }) {
   const [error, setError] = useState(null);
   const [isForeground, setForeground] = useState(true);
   const activeTake = useRef(null);
-  const id = useId();
-  useEffect(() => keepAwake(id), [id]);
+  useScreenAwake();
   useEffect(() => watchForeground(setForeground), []);
 
   async function startRecording() {

@@ -2,12 +2,17 @@ import { createClient } from '@supabase/supabase-js';
 import { settings } from '../config/settings';
 import { invokeFunction } from './functionCaller';
 
-// With `accessToken` set, the SDK creates no auth client, so an expired session cannot block a save.
-const { functions } = createClient(settings.supabaseUrl, settings.supabaseKey, {
-  accessToken: async () => null,
-});
+let guestClient;
 
-export const callGuest = (input, file) => invokeFunction(functions, 'guest', input, { file });
+// Created on first use, because createClient throws on missing settings before the app can report them.
+function getGuestClient() {
+  // With `accessToken` set, the SDK creates no auth client, so an expired session cannot block a save.
+  guestClient ??= createClient(settings.supabaseUrl, settings.supabaseKey, { accessToken: async () => null });
+  return guestClient;
+}
+
+export const callGuest = (input, file) =>
+  invokeFunction(getGuestClient().functions, 'guest', input, { file });
 
 const requestLink = (token) => callGuest({ action: 'open', token });
 

@@ -13,3 +13,12 @@ test.each([
 test('getInitials ignores an honorific', () => {
   expect(getInitials('Dr. Mei Tanaka')).toBe('MT');
 });
+
+test.each([
+  ['Okafor, Amara', 'Amara'],
+  ['De Souza, Anna Maria', 'Anna'],
+  ['Ada Obi, RN', 'Ada'],
+  ['Luis Ferreira, Jr', 'Luis'],
+])('the first name in %j is %s', (name, expectedFirstName) => {
+  expect(getFirstName(name)).toBe(expectedFirstName);
+});

@@ -1,5 +1,6 @@
 import { mdiCheckCircle, mdiCircleOutline, mdiCircleSmall, mdiCloseCircle } from '@mdi/js';
 import { StyleSheet } from 'react-native';
+import { formatArguments } from '../../domain/testCases';
 import { Column } from '../Column';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
@@ -35,7 +36,7 @@ export function AnswerKey({ question, chosen = [] }) {
       {testCases.length > 0 && (
         <Text variant="code" tone="muted">
           {testCases
-            .map(({ args, expected }) => `${functionName}(${args.trim().slice(1, -1)}) → ${expected}`)
+            .map(({ args, expected }) => `${functionName}(${formatArguments(args)}) → ${expected}`)
             .join('\n')}
         </Text>
       )}

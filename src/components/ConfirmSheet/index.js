@@ -20,11 +20,11 @@ export function ConfirmSheet({
     <>
       <ErrorNotice error={error} />
       <Button label={confirmLabel} kind={kind} busy={busy} onPress={onConfirm} />
-      <Button label={cancelLabel} kind="quiet" onPress={onClose} />
+      <Button label={cancelLabel} kind="quiet" disabled={busy} onPress={onClose} />
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet title={title} busy={busy} onClose={onClose} footer={footer}>
       {message ? <Text>{message}</Text> : null}
       {children}
     </Sheet>

@@ -22,6 +22,7 @@ export function FormSheet({
     >
       {(form) => (
         <Sheet
+          busy={saving.isPending}
           footer={
             <>
               <ErrorNotice error={saving.error} />

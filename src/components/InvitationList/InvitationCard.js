@@ -1,4 +1,5 @@
 import { mdiTimerOutline, mdiVideo } from '@mdi/js';
+import { getUploadBadge } from '../../data/uploadBadges';
 import { dueBadge } from '../../domain/invitations';
 import { dotted } from '../../utils/dotted';
 import { countOf } from '../../utils/words';
@@ -8,7 +9,6 @@ import { Button } from '../Button';
 import { Disc } from '../Disc';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
-import { uploadBadge } from '../WaitingUploads';
 
 const KINDS = {
   assessment: ({ title, timeLimitMin }) => ({
@@ -40,7 +40,7 @@ export function InvitationCard({ invitation, submission, onOpen }) {
         subtitle={dotted(invitation.jobTitle, invitation.employerName, extent)}
       />
       <Row spread wrap>
-        <Badge {...(submission ? uploadBadge(submission) : dueBadge(invitation.dueAt))} />
+        <Badge {...(submission ? getUploadBadge(submission) : dueBadge(invitation.dueAt))} />
         <Button compact kind={buttonKind} label={label} spokenLabel={`${label}: ${title}`} onPress={onOpen} />
       </Row>
     </Block>

@@ -3,16 +3,15 @@ import { JobPickerSheet } from '../JobPickerSheet';
 import { PickerField } from '../PickerField';
 
 /** A form's choice of one of the recruiter's jobs. It takes JobPickerSheet's props. */
-export function JobPicker({ label = 'Job', error, ...sheet }) {
+export function JobPicker(sheet) {
   const [isOpen, setOpen] = useState(false);
   const job = sheet.query.data?.find(({ id }) => id === sheet.value);
   return (
     <>
       <PickerField
-        label={label}
+        label="Job"
         chosen={job?.title}
         placeholder={sheet.noneLabel ?? 'Choose a job'}
-        error={error}
         onPress={() => setOpen(true)}
       />
       {isOpen && <JobPickerSheet {...sheet} onClose={() => setOpen(false)} />}

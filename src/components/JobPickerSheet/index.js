@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { JOB_STATUS_BADGES } from '../../data/jobStatuses';
 import { dotted } from '../../utils/dotted';
 import { formatJobPlace } from '../../utils/jobPlace';
 import { Choice } from '../Choice';
@@ -11,12 +10,12 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 
 const MAX_SHOWN = 20;
+const STATUS_LABELS = { draft: 'Draft', closed: 'Closed' };
 
-const detailsOf = (job) =>
-  dotted(job.status !== 'open' && JOB_STATUS_BADGES[job.status].label, formatJobPlace(job));
+const detailsOf = (job) => dotted(STATUS_LABELS[job.status], formatJobPlace(job));
 
 /** `query` is useRecruiterJobs' result and `value` a job's id. `noneLabel` adds a choice that gives null. */
-export function JobPickerSheet({ query, value, noneLabel, onChange, onPostJob, onClose }) {
+export function JobPickerSheet({ query, value, noneLabel, onChange, onClose }) {
   const [search, setSearch] = useState('');
   const closingAfter = (act) => () => {
     onClose();
@@ -24,10 +23,7 @@ export function JobPickerSheet({ query, value, noneLabel, onChange, onPostJob, o
   };
 
   function listJobs(jobs) {
-    if (!jobs.length && !noneLabel) {
-      const action = onPostJob && { label: 'Post a job', onPress: closingAfter(onPostJob) };
-      return <Empty message="You have no jobs yet." action={action} />;
-    }
+    if (!jobs.length && !noneLabel) return <Empty message="You have no jobs yet." />;
     const found = jobs.filter(({ title }) => title.toLowerCase().includes(search.trim().toLowerCase()));
     return (
       <>

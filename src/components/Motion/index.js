@@ -29,9 +29,9 @@ export function Rise({ style, children }) {
   return <Animated.View style={[style, rising]}>{children}</Animated.View>;
 }
 
-export function Glide({ share, style, children }) {
+export function Glide({ share, children }) {
   const between = useTween(share, share, { useNativeDriver: false });
-  return <Animated.View style={[style, { width: between('0%', '100%') }]}>{children}</Animated.View>;
+  return <Animated.View style={{ width: between('0%', '100%') }}>{children}</Animated.View>;
 }
 
 export function Spin({ children }) {

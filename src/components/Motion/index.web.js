@@ -5,8 +5,8 @@ import { motion } from '../../styles/theme';
 
 export const Rise = ({ style, children }) => <View style={[style, styles.rise]}>{children}</View>;
 
-export const Glide = ({ share, style, children }) => (
-  <View style={[style, styles.glide, { width: `${share * 100}%` }]}>{children}</View>
+export const Glide = ({ share, children }) => (
+  <View style={[styles.glide, { width: `${share * 100}%` }]}>{children}</View>
 );
 
 export const Spin = ({ children }) => <View style={styles.spin}>{children}</View>;

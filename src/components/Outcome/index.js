@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { WarmPaint } from '../WarmPaint';
 
 /** The body of a screen that has one thing to say. */
-export function Outcome({ icon, title, message, children }) {
+export function Outcome({ icon, title, message }) {
   return (
     <Column grow center>
       <View style={styles.disc}>
@@ -20,7 +20,6 @@ export function Outcome({ icon, title, message, children }) {
       <Text tone="muted" center>
         {message}
       </Text>
-      {children}
     </Column>
   );
 }

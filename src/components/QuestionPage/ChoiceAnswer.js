@@ -1,3 +1,4 @@
+import { chosenOptions } from '../../domain/answerScores';
 import { Choice } from '../Choice';
 import { Column } from '../Column';
 import { Disc } from '../Disc';
@@ -6,7 +7,7 @@ const letterFor = (index) => String.fromCharCode('A'.charCodeAt(0) + index);
 
 /** `value` lists the chosen options' indexes in rising order: '0,2'. */
 export function ChoiceAnswer({ question: { prompt, options, multiple }, value, onChange, locked }) {
-  const chosen = value ? value.split(',').map(Number) : [];
+  const chosen = chosenOptions(value);
   const toggled = (index) => [...options.keys()].filter((each) => chosen.includes(each) !== (each === index));
   return (
     <Column role={multiple ? 'group' : 'radiogroup'} aria-label={prompt}>

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { formatArguments } from '../../domain/testCases';
 import { radius, space } from '../../styles/theme';
 import { Block } from '../Block';
 import { Text } from '../Text';
 
 export function CodeExample({ question: { functionName, example } }) {
-  const call = `${functionName ?? ''}(${example.args.trim().slice(1, -1)})`;
+  const call = `${functionName ?? ''}(${formatArguments(example.args)})`;
   return (
     <Block accessible style={styles.example}>
       <Text variant="label">Example</Text>

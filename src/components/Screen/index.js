@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../styles/theme';
 import { DeferredContent } from '../DeferredContent';
+import { KeyboardCollapsible } from '../KeyboardCollapsible';
 import { Rise } from '../Motion';
 import { PullToRefresh } from '../PullToRefresh';
 
@@ -20,7 +21,7 @@ export function Screen({ header, footer, scroll = true, scrollRef, onRefresh, ch
           { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
         ]}
       >
-        {header ? <View style={styles.column}>{header}</View> : null}
+        {header ? <KeyboardCollapsible style={styles.column}>{header}</KeyboardCollapsible> : null}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -34,7 +35,9 @@ export function Screen({ header, footer, scroll = true, scrollRef, onRefresh, ch
         ) : (
           <View style={styles.fill}>{content}</View>
         )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <KeyboardCollapsible style={[styles.column, styles.footer]}>{footer}</KeyboardCollapsible>
+        ) : null}
       </Rise>
     </KeyboardAvoidingView>
   );

@@ -1,22 +1,20 @@
 import { mdiClose } from '@mdi/js';
-import { use } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../styles/theme';
-import { Column } from '../Column';
 import { DeferredContent } from '../DeferredContent';
 import { IconButton } from '../IconButton';
+import { KeyboardCollapsible } from '../KeyboardCollapsible';
 import { Rise } from '../Motion';
-import { Row } from '../Row';
 import { Text } from '../Text';
 import { ToastLayer } from '../ToastLayer';
 import { useModalVisibility } from './useModalVisibility';
 
-/** A bottom sheet that is open while mounted. Unlike Paper's Dialog, it traps keyboard focus. */
-export function Sheet({ title, onClose, footer, children }) {
-  const { top } = use(SafeAreaInsetsContext);
-  // A sheet covers the tab bar, so it needs the window's inset and not the screen's.
-  const bottom = initialWindowMetrics?.insets.bottom ?? 0;
+/** A bottom sheet that is open while mounted, and cannot be closed while `busy`. It traps keyboard focus. */
+export function Sheet({ title, busy, onClose, footer, children }) {
+  // A sheet covers the tab bar, so it needs the window's inset and not the tab's.
+  const { top, bottom, windowBottom = bottom } = useSafeAreaInsets();
+  const requestClose = () => busy || onClose();
   const isVisible = useModalVisibility();
   return (
     <Modal
@@ -26,25 +24,31 @@ export function Sheet({ title, onClose, footer, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.lg }]}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={requestClose}
         />
-        <Rise style={[styles.sheet, { paddingBottom: bottom + space.edge }]}>
-          <Row style={styles.heading}>
+        <Rise style={[styles.sheet, { paddingBottom: windowBottom + space.edge }]}>
+          <KeyboardCollapsible style={styles.heading}>
             <Text variant="section" grow>
               {title}
             </Text>
-            <IconButton icon={mdiClose} label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <DeferredContent>{children}</DeferredContent>
-          </ScrollView>
-          {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+            <IconButton icon={mdiClose} label="Close" disabled={busy} onPress={onClose} />
+          </KeyboardCollapsible>
+          <DeferredContent>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <KeyboardCollapsible style={styles.footer}>{footer}</KeyboardCollapsible> : null}
+          </DeferredContent>
         </Rise>
       </KeyboardAvoidingView>
       <ToastLayer />
@@ -63,7 +67,15 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.block,
     backgroundColor: colors.canvas,
   },
-  heading: { paddingLeft: space.lg, paddingRight: space.gap, paddingTop: space.md, paddingBottom: space.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.gap,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
   content: { gap: space.gap, paddingHorizontal: space.edge, paddingVertical: space.xs },
-  footer: { paddingHorizontal: space.edge, paddingTop: space.md },
+  footer: { gap: space.gap, paddingHorizontal: space.edge, paddingTop: space.md },
 });

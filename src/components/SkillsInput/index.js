@@ -58,6 +58,7 @@ export function SkillsInput({ label = 'Skills', value, onChange, error, hint, ma
           ref={input}
           multiline
           rows={1}
+          scrollEnabled={false}
           aria-label="Add a skill"
           placeholder="Add a skill"
           placeholderTextColor={colors.muted}

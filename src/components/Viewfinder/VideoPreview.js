@@ -2,9 +2,10 @@ import { CameraView } from 'expo-camera';
 import { StyleSheet } from 'react-native';
 import { VIDEO_BITS_PER_SEC } from '../../domain/recordings';
 
-export function VideoPreview({ onView, onReady, onFailed }) {
+export function VideoPreview({ orientation, onView, onReady, onFailed }) {
   return (
     <CameraView
+      key={orientation}
       ref={onView}
       mode="video"
       facing="front"

@@ -1,5 +1,5 @@
-import { mdiAlertCircle, mdiCloudUpload } from '@mdi/js';
 import { useState } from 'react';
+import { getUploadBadge } from '../../data/uploadBadges';
 import { describeUpload } from '../../domain/uploads';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
@@ -9,12 +9,6 @@ import { ListBlock } from '../ListBlock';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
 import { Text } from '../Text';
-
-/** A Badge's props for an entry of the upload queue. */
-export const uploadBadge = ({ isRefused }) =>
-  isRefused
-    ? { label: 'Not sent', tone: 'bad', icon: mdiAlertCircle }
-    : { label: 'Uploading…', tone: 'info', icon: mdiCloudUpload };
 
 function adviceFor(entries) {
   if (entries.some(({ isStored, value }) => !isStored || value.recording?.isKept === false)) {
@@ -40,7 +34,7 @@ export function WaitingUploads({ uploads, only = () => true }) {
       <ListBlock>
         {entries.map((entry) => (
           <Column key={entry.id} gap="sm">
-            <ListRow {...describeUpload(entry.value)} trailing={<Badge {...uploadBadge(entry)} />} />
+            <ListRow {...describeUpload(entry.value)} trailing={<Badge {...getUploadBadge(entry)} />} />
             {entry.isRefused && (
               <>
                 <Text role="alert">{entry.error.message}</Text>

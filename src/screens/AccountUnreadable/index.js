@@ -2,14 +2,14 @@ import { mdiCloudOffOutline } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { LinkButton } from '../../components/LinkButton';
 import { OutcomeScreen } from '../../components/OutcomeScreen';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignOut } from '../../hooks/useSignIn';
 
 export function AccountUnreadable({ query }) {
-  const { signOut } = useSignIn();
+  const signingOut = useSignOut();
   return (
     <OutcomeScreen icon={mdiCloudOffOutline} title="Your account did not load" message={query.error.message}>
       <Button label="Retry" busy={query.isFetching} onPress={query.refetch} />
-      <LinkButton label="Sign out" onPress={signOut} />
+      <LinkButton label="Sign out" busy={signingOut.isPending} onPress={signingOut.mutate} />
     </OutcomeScreen>
   );
 }

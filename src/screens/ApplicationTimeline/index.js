@@ -1,4 +1,3 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { isFuture } from 'date-fns/isFuture';
 import { InvitationList } from '../../components/InvitationList';
 import { Loaded } from '../../components/Loaded';
@@ -7,6 +6,7 @@ import { Section } from '../../components/Section';
 import { StageHistory } from '../../components/StageHistory';
 import { TopBar } from '../../components/TopBar';
 import { isOpenInvitation } from '../../domain/invitations';
+import { slotEnd } from '../../domain/slots';
 import { useGo } from '../../hooks/useGo';
 import { useInvitationActions } from '../../hooks/useInvitationActions';
 import { useTimeline } from '../../hooks/useOwnApplications';
@@ -14,8 +14,7 @@ import { createTimelineEvents } from './events';
 import { SentFiles } from './SentFiles';
 import { Standing } from './Standing';
 
-const isComing = ({ status, startsAt, durationMin }) =>
-  status === 'scheduled' && isFuture(addMinutes(startsAt, durationMin));
+const isComing = (slot) => slot.status === 'scheduled' && isFuture(slotEnd(slot));
 
 function UpNext({ application }) {
   const actions = useInvitationActions();

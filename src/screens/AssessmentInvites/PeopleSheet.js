@@ -56,7 +56,7 @@ export function PeopleSheet({ assessmentId, text, onChangeText, onMessage, onClo
     </>
   );
   return (
-    <Sheet title="Invite people" onClose={onClose} footer={footer}>
+    <Sheet title="Invite people" busy={inviting.isPending} onClose={onClose} footer={footer}>
       {inviting.data && (
         <Notice
           tinted

@@ -9,12 +9,13 @@ import { ListBlock } from '../../components/ListBlock';
 import { ListRow } from '../../components/ListRow';
 import { MessageSheet } from '../../components/MessageSheet';
 import { PagedList } from '../../components/PagedList';
-import { PersonSearch } from '../../components/PersonSearch';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { inviteBadge, inviteDetails } from '../../domain/guestInvites';
 import { useAssessmentInvites, useExportInvites, useInviteMessage } from '../../hooks/useAssessmentInvites';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useGo } from '../../hooks/useGo';
 import { useShare } from '../../hooks/useShare';
 import { InviteMenu } from './InviteMenu';
@@ -42,7 +43,8 @@ export function AssessmentInvites({ route }) {
   const go = useGo();
   const sharing = useShare();
   const [search, setSearch] = useState('');
-  const [listText, setListText] = useState('');
+  const listDraft = useFormDraft(`invites/${assessmentId}`);
+  const [editedList, setEditedList] = useState(null);
   const [{ isInviting, chosen, toMessage }, setSheet] = useState({});
   const query = useAssessmentInvites(assessmentId, search);
   const exporting = useExportInvites();
@@ -56,17 +58,29 @@ export function AssessmentInvites({ route }) {
     onPress: () => setSheet({ isInviting: true }),
   };
 
+  function updateList(text) {
+    setEditedList(text);
+    listDraft.keep(text);
+  }
+
   const header = (
     <>
-      <ExportStatus exporting={exporting} />
       {assessment && <Text variant="heading">{assessment.title}</Text>}
       {hasInvites && <Progress summary={summary} isOpen={assessment.is_open} />}
-      {(summary?.invited > SEARCH_FROM_INVITES || search !== '') && <PersonSearch onSearch={setSearch} />}
+      {(summary?.invited > SEARCH_FROM_INVITES || search !== '') && (
+        <SearchField
+          label="Name or e-mail"
+          placeholder="Name or e-mail"
+          value={search}
+          onChange={setSearch}
+        />
+      )}
     </>
   );
   const exportLinks = {
     icon: mdiTrayArrowDown,
     label: 'Export links as CSV',
+    disabled: exporting.isPending,
     onPress: () => exporting.mutate(assessment),
   };
   const nobodyYet = {
@@ -78,7 +92,12 @@ export function AssessmentInvites({ route }) {
   return (
     <Screen
       scroll={false}
-      header={<TopBar title="Invites" onBack={go.back} action={hasInvites && exportLinks} />}
+      header={
+        <>
+          <TopBar title="Invites" onBack={go.back} action={hasInvites && exportLinks} />
+          <ExportStatus exporting={exporting} />
+        </>
+      }
       footer={hasInvites && invitePeople && <Button {...invitePeople} />}
     >
       <PagedList
@@ -103,8 +122,8 @@ export function AssessmentInvites({ route }) {
       {isInviting && (
         <PeopleSheet
           assessmentId={assessmentId}
-          text={listText}
-          onChangeText={setListText}
+          text={editedList ?? listDraft.stored ?? ''}
+          onChangeText={updateList}
           onMessage={offerMessage}
           onClose={closeSheet}
         />

@@ -4,8 +4,8 @@ import { AddTimeSheet } from '../../components/AddTimeSheet';
 import { ExportStatus } from '../../components/ExportStatus';
 import { ListBlock } from '../../components/ListBlock';
 import { PagedList } from '../../components/PagedList';
-import { PersonSearch } from '../../components/PersonSearch';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
 import { useAddAttemptTime, useAssessmentResults, useExportResults } from '../../hooks/useAssessmentResults';
 import { useGo } from '../../hooks/useGo';
@@ -37,9 +37,15 @@ export function Results({ assessmentId }) {
 
   const header = (
     <>
-      <ExportStatus exporting={exporting} />
       {assessment && <Overview assessment={assessment} summary={summary} />}
-      {(summary?.started > SEARCH_FROM_ATTEMPTS || search !== '') && <PersonSearch onSearch={setSearch} />}
+      {(summary?.started > SEARCH_FROM_ATTEMPTS || search !== '') && (
+        <SearchField
+          label="Name or e-mail"
+          placeholder="Name or e-mail"
+          value={search}
+          onChange={setSearch}
+        />
+      )}
       {(summary?.started > 0 || isNarrowed) && (
         <Filters summary={summary} value={filter} onChange={setFilter} />
       )}
@@ -56,7 +62,15 @@ export function Results({ assessmentId }) {
     onPress: () => go.to('AssessmentPreview', { assessmentId }),
   };
   return (
-    <Screen scroll={false} header={<TopBar title="Results" onBack={go.back} action={menu} />}>
+    <Screen
+      scroll={false}
+      header={
+        <>
+          <TopBar title="Results" onBack={go.back} action={menu} />
+          <ExportStatus exporting={exporting} />
+        </>
+      }
+    >
       <PagedList
         query={query}
         noun="results"
@@ -78,7 +92,7 @@ export function Results({ assessmentId }) {
       {isMenuOpen && assessment && (
         <AssessmentMenu
           assessment={assessment}
-          onExport={summary.started > 0 && (() => exporting.mutate(assessment))}
+          onExport={summary.started > 0 && !exporting.isPending && (() => exporting.mutate(assessment))}
           onClose={() => setMenuOpen(false)}
         />
       )}

@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { QuestionFooter } from '../../components/QuestionFooter';
@@ -39,7 +40,7 @@ export function Sitting({ run, token }) {
   const isTimeUp = useAttempt(run, (state) => state.isTimeUp);
   const isSubmitting = useAttempt(run, (state) => state.isSubmitting);
   const [isOverviewOpen, setOverviewOpen] = useState(false);
-  const leaving = useLeaveWarning(token);
+  const { prompt: leavePrompt, requestLeave } = useLeaveWarning(token);
   const scrollRef = useRef(null);
   const question = questions[index];
   const speech = useSpeech({
@@ -58,6 +59,12 @@ export function Sitting({ run, token }) {
   useLayoutEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }, [index, isTimeUp, isSubmitting]);
+
+  // The editor and its symbol row end the page, and iOS does not scroll a multiline input into view.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
 
   function turnTo(nextIndex) {
     stopRecording();
@@ -103,24 +110,24 @@ export function Sitting({ run, token }) {
           <Review run={run} onChoose={turnTo} />
         )}
       </Screen>
-      {isOverviewOpen && !leaving.isAsking && (
+      {isOverviewOpen && !leavePrompt && (
         <OverviewSheet
           run={run}
           privateToken={privateToken}
           onChoose={turnTo}
           onReview={() => turnTo(questions.length)}
-          onLeave={leaving.ask}
+          onLeave={requestLeave}
           onClose={() => setOverviewOpen(false)}
         />
       )}
-      {leaving.isAsking && (
+      {leavePrompt && (
         <ConfirmSheet
           title="Leave the assessment?"
           message="The clock goes on while you are away. Open your link again to continue. At zero we submit what is saved."
           confirmLabel="Leave"
           cancelLabel="Stay"
-          onConfirm={() => stopRecording().then(leaving.leave)}
-          onClose={leaving.stay}
+          onConfirm={() => stopRecording().then(leavePrompt.onConfirm)}
+          onClose={leavePrompt.onClose}
         />
       )}
     </>

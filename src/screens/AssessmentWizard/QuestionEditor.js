@@ -6,7 +6,7 @@ import { PresetField } from '../../components/PresetField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { questionKindNames } from '../../data/questionKinds';
-import { isSame } from '../../domain/assessmentDraft';
+import { isSame } from '../../domain/formDraft';
 import { fieldsOf } from '../../domain/questionForm';
 import { CodingFields } from './CodingFields';
 import { OptionFields } from './OptionFields';

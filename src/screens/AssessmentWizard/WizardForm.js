@@ -1,11 +1,10 @@
-import { mdiHistory } from '@mdi/js';
 import { FormikProvider } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { Notice } from '../../components/Notice';
+import { RestoredNotice } from '../../components/RestoredNotice';
 import { Screen } from '../../components/Screen';
 import { StepBar } from '../../components/StepBar';
 import { Text } from '../../components/Text';
@@ -31,12 +30,11 @@ function finishLabel({ savedExpiresAt, mode }) {
 }
 
 export function WizardForm({ title, jobs, draft, startingValues, onSaved, onPreview }) {
-  const { form, saving, isResumed, linkRemovalPrompt, stepBack, startOver } = useWizard(
+  const { form, saving, isRestored, linkRemovalPrompt, stepBack, startOver } = useWizard(
     draft,
     startingValues,
     onSaved,
   );
-  const [isStartingOver, setStartingOver] = useState(false);
   const scrollRef = useRef(null);
   const { step } = form.values;
   const { heading, Step } = STEPS[step];
@@ -70,13 +68,7 @@ export function WizardForm({ title, jobs, draft, startingValues, onSaved, onPrev
         <Text variant="title" center aria-live="polite" style={styles.heading}>
           {heading}
         </Text>
-        {isResumed && (
-          <Notice
-            icon={mdiHistory}
-            title="Your draft was kept"
-            action={{ label: 'Start over', kind: 'raised', onPress: () => setStartingOver(true) }}
-          />
-        )}
+        {isRestored && <RestoredNotice onDiscard={startOver} />}
         <Step form={form} jobs={jobs} />
       </Screen>
       {linkRemovalPrompt && (
@@ -85,18 +77,6 @@ export function WizardForm({ title, jobs, draft, startingValues, onSaved, onPrev
           message="With per-candidate invites, the link that you shared starts nothing more. Whoever has started keeps their time."
           confirmLabel="Save and stop the link"
           {...linkRemovalPrompt}
-        />
-      )}
-      {isStartingOver && (
-        <ConfirmSheet
-          title="Start over?"
-          message="What you have entered and not saved is discarded."
-          confirmLabel="Discard the draft"
-          onConfirm={() => {
-            setStartingOver(false);
-            startOver();
-          }}
-          onClose={() => setStartingOver(false)}
         />
       )}
     </FormikProvider>

@@ -18,7 +18,7 @@ export function Repeats({ repeats }) {
             key={id}
             title={name}
             subtitle={`Started ${formatMoment(started_at)}`}
-            onPress={() => go.to('AttemptDetail', { attemptId: id })}
+            onPress={() => go.push('AttemptDetail', { attemptId: id })}
           />
         ))}
       </ListBlock>

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { AnswerKey } from '../../components/AnswerKey';
 import { Block } from '../../components/Block';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormSheet } from '../../components/FormSheet';
 import { PresetField } from '../../components/PresetField';
 import { countedScore } from '../../domain/answerScores';
@@ -13,7 +15,27 @@ const usualScores = (points) => [
 
 export function ScoreSheet({ target, question, answer, onClose }) {
   const scoring = useScoreByHand();
+  const [isConfirmingRemoval, setConfirmingRemoval] = useState(false);
   const saveScore = ({ score }) => scoring.mutate({ ...target, score }, { onSuccess: onClose });
+
+  if (isConfirmingRemoval) {
+    return (
+      <ConfirmSheet
+        title="Remove your score?"
+        message={
+          answer.suggested_score === null
+            ? 'This answer goes back to “To score”.'
+            : 'The suggested score counts again.'
+        }
+        confirmLabel="Remove it"
+        cancelLabel="Keep it"
+        busy={scoring.isPending}
+        error={scoring.error}
+        onConfirm={() => saveScore({ score: null })}
+        onClose={() => setConfirmingRemoval(false)}
+      />
+    );
+  }
   return (
     <FormSheet
       title="Your score"
@@ -29,7 +51,7 @@ export function ScoreSheet({ target, question, answer, onClose }) {
             kind="quiet"
             label="Remove my score"
             disabled={scoring.isPending}
-            onPress={() => saveScore({ score: null })}
+            onPress={() => setConfirmingRemoval(true)}
           />
         )
       }

@@ -1,22 +1,25 @@
 import { mdiClose, mdiPlus } from '@mdi/js';
-import { useFormikContext } from 'formik';
+import { useField } from 'formik';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { INTERVIEW_REQUEST } from '../../domain/interviewRequestForm';
 
 export function QuestionFields() {
-  const { values, setFieldValue } = useFormikContext();
-  const { questions } = values;
-  const removeAt = (index) =>
-    setFieldValue(
-      'questions',
-      questions.filter((_question, place) => place !== index),
-    );
+  const [{ value: questions }, , { setValue: setQuestions }] = useField('questions');
+  const [indexToRemove, setIndexToRemove] = useState(null);
+
+  function removeQuestion(removedIndex) {
+    setIndexToRemove(null);
+    setQuestions(questions.filter((_question, index) => index !== removedIndex));
+  }
+
   return (
     <>
-      {questions.map((_question, index) => (
+      {questions.map((question, index) => (
         <FormField
           key={index}
           multiline
@@ -28,7 +31,7 @@ export function QuestionFields() {
                 icon={mdiClose}
                 tone="muted"
                 label={`Remove question ${index + 1}`}
-                onPress={() => removeAt(index)}
+                onPress={() => (question.trim() ? setIndexToRemove(index) : removeQuestion(index))}
               />
             )
           }
@@ -40,12 +43,22 @@ export function QuestionFields() {
           kind="quiet"
           icon={mdiPlus}
           label="Add a question"
-          onPress={() => setFieldValue('questions', [...questions, ''])}
+          onPress={() => setQuestions([...questions, ''])}
         />
       )}
       <Text variant="caption" center>
         These questions are remembered for this job.
       </Text>
+      {indexToRemove !== null && (
+        <ConfirmSheet
+          title={`Remove question ${indexToRemove + 1}?`}
+          message={questions[indexToRemove]}
+          confirmLabel="Remove it"
+          cancelLabel="Keep it"
+          onConfirm={() => removeQuestion(indexToRemove)}
+          onClose={() => setIndexToRemove(null)}
+        />
+      )}
     </>
   );
 }

@@ -11,13 +11,11 @@ import { Row } from '../../components/Row';
 import { ScoreRing } from '../../components/ScoreRing';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { EDUCATION_LABELS } from '../../data/education';
 import { keysShowing } from '../../domain/impliedSkills';
+import { splitSkills } from '../../domain/jobSearch';
+import { getProfileFacts } from '../../domain/profileFacts';
 import { skillKey, uniqueSkills } from '../../domain/skills';
 import { useOpenResume } from '../../hooks/useOpenResume';
-import { formatExperience } from '../../utils/experience';
-
-const NOT_GIVEN = 'Not given';
 
 function ResumeFile({ resume }) {
   const opening = useOpenResume();
@@ -39,11 +37,9 @@ function ResumeFile({ resume }) {
 function Skills({ skills, jobSkills }) {
   const wanted = new Set(jobSkills.flatMap(keysShowing));
   const held = uniqueSkills(skills).map((name) => ({ name, isWanted: wanted.has(skillKey(name)) }));
-  const heldKeys = new Set(skills.map(skillKey));
-  const missing = jobSkills.filter((name) => !keysShowing(name).some((key) => heldKeys.has(key)));
-  const matchCount = jobSkills.length - missing.length;
+  const { owned, others: missing } = splitSkills(jobSkills, skills);
   const tally = jobSkills.length > 0 && (
-    <Text variant="small">{`${matchCount} of the job's ${jobSkills.length}`}</Text>
+    <Text variant="small">{`${owned.length} of the job's ${jobSkills.length}`}</Text>
   );
   return (
     <Section title="Skills" aside={tally}>
@@ -63,7 +59,7 @@ function Skills({ skills, jobSkills }) {
 }
 
 export function ResumeTab({ applicant }) {
-  const { education_level: education, fit_score: fitScore } = applicant;
+  const { fit_score: fitScore } = applicant;
   return (
     <>
       {fitScore !== null && (
@@ -80,9 +76,9 @@ export function ResumeTab({ applicant }) {
       <Section title="Profile">
         <ListBlock>
           {applicant.headline ? <Text>{applicant.headline}</Text> : null}
-          <Fact label="Experience" value={formatExperience(applicant.experience_years) ?? NOT_GIVEN} />
-          <Fact label="Education" value={education === 'none' ? NOT_GIVEN : EDUCATION_LABELS[education]} />
-          <Fact label="Location" value={applicant.location || NOT_GIVEN} />
+          {getProfileFacts(applicant).map((fact) => (
+            <Fact key={fact.label} {...fact} />
+          ))}
           <Fact label="E-mail" value={applicant.email} />
         </ListBlock>
       </Section>

@@ -11,6 +11,7 @@ import { uniqueSkills } from '../../domain/skills';
 import { STAGES } from '../../domain/stages';
 import { space } from '../../styles/theme';
 import { shortened } from '../../utils/shortened';
+import { summariseList } from '../../utils/words';
 
 const MAX_CHIP_CHARS = 28;
 
@@ -20,8 +21,6 @@ const YEARS_OPTIONS = [
   ...[1, 2, 3, 5, 7, 10].map((value) => ({ value, label: yearsLabel(value) })),
 ];
 const STAGE_OPTIONS = [{ label: 'Any' }, ...STAGES.map((value) => ({ value, label: value }))];
-
-const skillsLabel = ([first, ...others]) => (others.length ? `${first} +${others.length}` : first);
 
 function FilterChip({ name, chosen, onPress }) {
   return (
@@ -81,7 +80,11 @@ export function PoolFilters({ filters, jobs, onChange }) {
     <>
       <View style={styles.chips}>
         <FilterChip name="Job" chosen={jobId && jobTitle} onPress={() => setSheet('job')} />
-        <FilterChip name="Skills" chosen={skills && skillsLabel(skills)} onPress={() => setSheet('skills')} />
+        <FilterChip
+          name="Skills"
+          chosen={skills && summariseList(skills)}
+          onPress={() => setSheet('skills')}
+        />
         <FilterChip
           name="Years"
           chosen={minYears && yearsLabel(minYears)}

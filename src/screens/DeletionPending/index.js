@@ -3,13 +3,13 @@ import { Button } from '../../components/Button';
 import { OutcomeScreen } from '../../components/OutcomeScreen';
 import { purgeTimeOf } from '../../domain/deletion';
 import { useAccount, useCancelDeletion } from '../../hooks/useAccount';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignOut } from '../../hooks/useSignIn';
 import { formatMoment } from '../../utils/time';
 
 export function DeletionPending() {
   const purgeAt = purgeTimeOf(useAccount().deletion_requested_at);
   const cancelling = useCancelDeletion();
-  const { signOut } = useSignIn();
+  const signingOut = useSignOut();
   return (
     <OutcomeScreen
       icon={mdiDeleteClockOutline}
@@ -18,7 +18,7 @@ export function DeletionPending() {
       error={cancelling.error}
     >
       <Button label="Keep my account" busy={cancelling.isPending} onPress={cancelling.mutate} />
-      <Button label="Sign out" kind="quiet" onPress={signOut} />
+      <Button label="Sign out" kind="quiet" busy={signingOut.isPending} onPress={signingOut.mutate} />
     </OutcomeScreen>
   );
 }

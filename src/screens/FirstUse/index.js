@@ -7,10 +7,10 @@ import { FormField } from '../../components/FormField';
 import { Labelled } from '../../components/Labelled';
 import { LinkButton } from '../../components/LinkButton';
 import { PromptForm } from '../../components/PromptForm';
-import { accountForm } from '../../domain/signInForms';
+import { accountForm } from '../../domain/accountForm';
 import { useOpenAccount } from '../../hooks/useAccount';
 import { useCarriedReferral } from '../../hooks/useCarriedReferral';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignOut } from '../../hooks/useSignIn';
 
 const ROLES = [
   {
@@ -28,7 +28,7 @@ const ROLES = [
 ];
 
 export function FirstUse() {
-  const { signOut } = useSignIn();
+  const signingOut = useSignOut();
   const opening = useOpenAccount();
   const referral = useCarriedReferral();
   if (referral.stored === undefined) return null;
@@ -40,7 +40,7 @@ export function FirstUse() {
       initialValues={{ role: '', name: '', employerName: '', referralCode: referral.stored ?? '' }}
       submitLabel="Continue"
       onSubmit={(details) => opening.mutateAsync(details).then(referral.discard)}
-      below={<LinkButton label="Sign out" onPress={signOut} />}
+      below={<LinkButton label="Sign out" busy={signingOut.isPending} onPress={signingOut.mutate} />}
     >
       {({ values, errors, touched, setFieldValue }) => (
         <>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useGo } from '../../hooks/useGo';
 import { useGuestEntry } from '../../hooks/useGuestEntry';
 import { EntryForm } from './EntryForm';
 import { AlreadyStarted, AlreadySubmitted, ClosedLink, Opening, UnknownLink } from './linkOutcomes';
@@ -9,9 +10,11 @@ const CHANGED_LINK = new Set(['link_closed', 'link_revoked', 'already_started', 
 
 export function GuestEntry({ route: { params }, navigation }) {
   const { token } = params;
+  const go = useGo();
   const { link, error, earlier, start, carryOn, reload } = useGuestEntry(token);
   const [isSomeoneElse, setSomeoneElse] = useState(false);
   const onBack = navigation.canGoBack() ? navigation.goBack : undefined;
+  const onExit = onBack ?? go.home;
 
   const enterAfter = (work) =>
     work.then(
@@ -26,7 +29,7 @@ export function GuestEntry({ route: { params }, navigation }) {
       <WelcomeBack
         seats={earlier}
         link={link}
-        onBack={onBack}
+        onBack={onExit}
         onContinue={continueIn}
         onSomeoneElse={() => setSomeoneElse(true)}
       />
@@ -40,10 +43,10 @@ export function GuestEntry({ route: { params }, navigation }) {
     return <AlreadySubmitted {...(receipt ?? link)} onReceipt={ownSeat && continueHere} />;
   }
   if (attempt || link?.state === 'started') {
-    return <AlreadyStarted {...(attempt ?? link)} onBack={onBack} onContinue={continueHere} />;
+    return <AlreadyStarted {...(attempt ?? link)} onBack={onExit} onContinue={continueHere} />;
   }
   if (error && !error.isRetryable) return <UnknownLink />;
-  if (!link) return <Opening error={error} onRetry={reload} onBack={onBack} />;
+  if (!link) return <Opening error={error} onRetry={reload} onBack={error ? onExit : onBack} />;
   if (link.state !== 'ready') return <ClosedLink {...link} />;
   return (
     <EntryForm

@@ -2,13 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { AppState, Dimensions, Linking, Platform } from 'react-native';
 import { InterviewRecorder } from '.';
+import { ThemeWrapper } from '../../../dev/testing/ThemeWrapper';
 import { recordedFile, standInForUploads } from '../../../dev/testing/uploadStandIn';
 import { UploadsProvider } from '../../context/UploadsContext';
 import { deviceStore } from '../../lib/deviceStore';
-import { paperTheme } from '../../styles/theme';
 
 const mockPhone = {};
 
@@ -22,6 +21,7 @@ jest.mock('expo-video', () => {
 jest.mock('expo-camera', () => {
   class CameraView extends require('react').Component {
     componentDidMount() {
+      mockPhone.cameraMountCount += 1;
       this.props.onCameraReady();
     }
     recordAsync = (options) =>
@@ -58,7 +58,7 @@ async function press(name) {
 
 async function openCameraCheck() {
   render(
-    <PaperProvider theme={paperTheme}>
+    <ThemeWrapper>
       <QueryClientProvider client={new QueryClient()}>
         <UploadsProvider>
           <NavigationContainer>
@@ -72,10 +72,17 @@ async function openCameraCheck() {
           </NavigationContainer>
         </UploadsProvider>
       </QueryClientProvider>
-    </PaperProvider>,
+    </ThemeWrapper>,
   );
   await pass(1);
   await press('Check my camera');
+}
+
+function rotateWindow() {
+  const window = Dimensions.get('window');
+  return act(async () =>
+    Dimensions.set({ window: { ...window, width: window.height, height: window.width } }),
+  );
 }
 
 async function startRecording() {
@@ -94,6 +101,7 @@ beforeEach(async () => {
   let takes = 0;
   Object.assign(mockPhone, {
     allowsMicrophone: true,
+    cameraMountCount: 0,
     nextFile: () => recordedFile(`take ${++takes}`, 'mov'),
   });
   await deviceStore.removeUnder('');
@@ -166,4 +174,21 @@ test('a denied microphone leads to the settings, and is noticed on return', asyn
   mockPhone.allowsMicrophone = true;
   await moveApp('active');
   expect(screen.getByRole('button', { name: 'Start interview' })).toBeEnabled();
+});
+
+test('a rotation between takes remounts the camera on Android only', async () => {
+  await openCameraCheck();
+
+  await rotateWindow();
+
+  expect(mockPhone.cameraMountCount).toBe(Platform.OS === 'android' ? 2 : 1);
+});
+
+test('a rotation during a take does not remount the camera', async () => {
+  await startRecording();
+  const { cameraMountCount } = mockPhone;
+
+  await rotateWindow();
+
+  expect(mockPhone.cameraMountCount).toBe(cameraMountCount);
 });

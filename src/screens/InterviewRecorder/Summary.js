@@ -6,11 +6,12 @@ import { ListBlock } from '../../components/ListBlock';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { uploadBadge, WaitingUploads } from '../../components/WaitingUploads';
+import { WaitingUploads } from '../../components/WaitingUploads';
 import { useUploads } from '../../context/UploadsContext';
+import { getUploadBadge } from '../../data/uploadBadges';
 
 function badgeFor({ upload, hasArrived }) {
-  if (upload) return uploadBadge(upload);
+  if (upload) return getUploadBadge(upload);
   return hasArrived ? { label: 'Uploaded', tone: 'good', icon: mdiCheck } : { label: 'No answer' };
 }
 

@@ -4,7 +4,7 @@ import { RecordButton } from '../../components/RecordButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Viewfinder } from '../../components/Viewfinder';
-import { uploadBadge } from '../../components/WaitingUploads';
+import { getUploadBadge } from '../../data/uploadBadges';
 import { MAX_ANSWER_SEC, takesLeft } from '../../domain/interviewTakes';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useVideoRecorder } from '../../hooks/useVideoRecorder';
@@ -13,7 +13,7 @@ import { Countdown } from './Countdown';
 import { Prompt } from './Prompt';
 
 function badgeFor({ index, upload }) {
-  const badge = uploadBadge(upload);
+  const badge = getUploadBadge(upload);
   return { ...badge, label: `Answer ${index + 1}: ${badge.label}` };
 }
 

@@ -4,24 +4,24 @@ import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { hasBullet, withoutBullet } from '../../utils/bullets';
 
-const BULLET = /^\s*[•*-]\s+/;
 const MAX_HEADING_CHARS = 40;
 
 function Line({ text, next = '' }) {
-  if (BULLET.test(text)) {
+  if (hasBullet(text)) {
     return (
       <Row style={styles.point}>
         <Text aria-hidden variant="value" tone="gold">
           •
         </Text>
         <Text selectable grow>
-          {text.replace(BULLET, '')}
+          {withoutBullet(text)}
         </Text>
       </Row>
     );
   }
-  const headsAList = BULLET.test(next) && text.length <= MAX_HEADING_CHARS;
+  const headsAList = hasBullet(next) && text.length <= MAX_HEADING_CHARS;
   return (
     <Text selectable variant={headsAList ? 'value' : 'body'}>
       {text}

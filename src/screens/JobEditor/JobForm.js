@@ -30,9 +30,13 @@ const valuesFor = (job, lastCurrency) => ({
 export function JobForm({ header, job, draft, lastCurrency, onSaved }) {
   const toast = useToast();
   const saving = useSaveJob();
-  const { form, isRestored, startOver } = useKeptForm(draft, () => valuesFor(job, lastCurrency), {
-    validationSchema: jobSchema,
-  });
+  const { form, isRestored, startOver, saveAndDiscardDraft } = useKeptForm(
+    draft,
+    () => valuesFor(job, lastCurrency),
+    {
+      validationSchema: jobSchema,
+    },
+  );
   const [mode, setMode] = useState(form.values.keyPoints ? 'ai' : 'manual');
   const filling = useFilling(form);
   const isPublished = Boolean(job) && job.status !== 'draft';
@@ -43,11 +47,9 @@ export function JobForm({ header, job, draft, lastCurrency, onSaved }) {
       ...parseSalaryFields(jobSchema.cast(values)),
       status: isPublishing ? 'open' : undefined,
     };
-    saving.mutate(fields, {
-      onSuccess(saved) {
-        toast(isPublishing ? 'Job published' : `${saved.status === 'draft' ? 'Draft' : 'Changes'} saved`);
-        onSaved(saved);
-      },
+    saveAndDiscardDraft(saving, fields, (saved) => {
+      toast(isPublishing ? 'Job published' : `${saved.status === 'draft' ? 'Draft' : 'Changes'} saved`);
+      onSaved(saved);
     });
   }
 

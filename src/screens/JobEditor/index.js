@@ -15,7 +15,6 @@ export function JobEditor({ route, navigation }) {
   const header = <TopBar title={jobId ? 'Edit job' : 'New job'} onBack={go.back} />;
 
   function leaveSaved({ status, currency }) {
-    draft.discard();
     lastCurrency.keep(currency);
     navigation.popTo('RecruiterJobs', { status });
   }

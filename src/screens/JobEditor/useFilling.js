@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { planFill } from '../../domain/jobForm';
+import { planFill } from '../../domain/jobFill';
 import { useJobDraft, useJobUpload } from '../../hooks/useJobWriting';
 
 /** Fills the form from an upload or a draft. `question` is set while that waits for leave to replace typed text. */

@@ -4,6 +4,7 @@ import { SalaryFields } from '../../components/SalaryFields';
 import { EDUCATION_LABELS, EDUCATION_OPTIONS } from '../../data/education';
 import { formatSalary } from '../../domain/salary';
 import { dotted } from '../../utils/dotted';
+import { summariseList } from '../../utils/words';
 import { LocationFields } from './LocationFields';
 
 const LEVELS = [{ value: null, label: 'Any' }, ...EDUCATION_OPTIONS];
@@ -31,7 +32,7 @@ export const FILTER_PARTS = {
   skills: {
     title: 'Skills',
     holds: ['skills'],
-    summarise: ({ skills: [first, ...more] }) => (more.length ? `${first} +${more.length}` : first),
+    summarise: ({ skills }) => summariseList(skills),
     fields: <FormSkills label="Skills asked for" hint="Shows jobs that ask for all of these." />,
   },
   education: {

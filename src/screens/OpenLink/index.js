@@ -1,7 +1,7 @@
 import { FormField } from '../../components/FormField';
 import { PromptForm } from '../../components/PromptForm';
 import { readGuestLink } from '../../domain/guestLink';
-import { pastedLinkForm } from '../../domain/signInForms';
+import { pastedLinkForm } from '../../domain/guestForms';
 import { useGo } from '../../hooks/useGo';
 
 export function OpenLink() {

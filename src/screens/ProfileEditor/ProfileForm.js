@@ -17,18 +17,19 @@ export function ProfileForm({ header, profile, draft }) {
   const go = useGo();
   const toast = useToast();
   const saving = useSaveProfile();
-  const { form, isRestored, startOver } = useKeptForm(draft, () => profileValues(profile), {
-    validationSchema: profileSchema,
-    onSubmit: save,
-  });
+  const { form, isRestored, startOver, saveAndDiscardDraft } = useKeptForm(
+    draft,
+    () => profileValues(profile),
+    {
+      validationSchema: profileSchema,
+      onSubmit: save,
+    },
+  );
 
   function save(typed) {
-    saving.mutate(profileSchema.cast(typed), {
-      onSuccess() {
-        draft.discard();
-        toast('Profile saved');
-        go.to('ProfileResume');
-      },
+    saveAndDiscardDraft(saving, profileSchema.cast(typed), () => {
+      toast('Profile saved');
+      go.to('ProfileResume');
     });
   }
 

@@ -7,15 +7,11 @@ import { ListBlock } from '../../components/ListBlock';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { EDUCATION_LABELS } from '../../data/education';
+import { getProfileFacts, NOT_GIVEN } from '../../domain/profileFacts';
 import { useGo } from '../../hooks/useGo';
-import { formatExperience } from '../../utils/experience';
 
-const NOT_GIVEN = 'Not given';
-
-export function AboutYou({
-  profile: { experience_years: years, education_level: education, location, skills },
-}) {
+export function AboutYou({ profile }) {
+  const { skills } = profile;
   const go = useGo();
   const edit = (
     <Chip
@@ -29,9 +25,9 @@ export function AboutYou({
   return (
     <Section title="About you" aside={edit}>
       <ListBlock>
-        <Fact label="Experience" value={formatExperience(years) ?? NOT_GIVEN} />
-        <Fact label="Education" value={education === 'none' ? NOT_GIVEN : EDUCATION_LABELS[education]} />
-        <Fact label="Location" value={location || NOT_GIVEN} />
+        {getProfileFacts(profile).map((fact) => (
+          <Fact key={fact.label} {...fact} />
+        ))}
         {skills.length ? (
           <Column gap="sm">
             <Text variant="label">Skills</Text>

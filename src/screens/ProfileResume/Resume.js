@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Disc } from '../../components/Disc';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
+import { ReplaceResumeSheet } from '../../components/ReplaceResumeSheet';
 import { ResumeRow } from '../../components/ResumeRow';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -19,7 +20,7 @@ export function Resume({ profile }) {
   const go = useGo();
   const toast = useToast();
   const opening = useOpenResume();
-  const { upload, retry, isPending, error } = useResumeUpload(() => toast('Resume saved'));
+  const { upload, replacePrompt, retry, isPending, error } = useResumeUpload(() => toast('Resume saved'));
   return (
     <Section title="Resume">
       {key ? (
@@ -59,6 +60,7 @@ export function Resume({ profile }) {
         </Block>
       )}
       <ErrorNotice error={error} onRetry={retry} />
+      {replacePrompt && <ReplaceResumeSheet {...replacePrompt} />}
     </Section>
   );
 }

@@ -4,12 +4,12 @@ import { Button } from '../../components/Button';
 import { Empty } from '../../components/Empty';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Loaded } from '../../components/Loaded';
+import { ReplaceResumeSheet } from '../../components/ReplaceResumeSheet';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Working } from '../../components/Working';
 import { useGo } from '../../hooks/useGo';
-import { useProfile, useResumeUpload } from '../../hooks/useProfile';
-import { useResumeFeedback } from '../../hooks/useResumeFeedback';
+import { useProfile, useResumeFeedback, useResumeUpload } from '../../hooks/useProfile';
 import { FeedbackIntro } from './FeedbackIntro';
 import { FeedbackResult } from './FeedbackResult';
 
@@ -56,6 +56,7 @@ export function ResumeFeedback({ route, navigation }) {
   return (
     <Screen header={<TopBar title="Resume" onBack={go.back} />}>
       {step ? <Working step={step} /> : <Loaded query={query}>{contentFor}</Loaded>}
+      {resume.replacePrompt && <ReplaceResumeSheet {...resume.replacePrompt} />}
     </Screen>
   );
 }

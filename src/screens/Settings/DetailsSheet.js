@@ -1,28 +1,21 @@
-import { FormikProvider, useFormik } from 'formik';
 import { AccountFields } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { Sheet } from '../../components/Sheet';
-import { accountForm } from '../../domain/signInForms';
+import { FormSheet } from '../../components/FormSheet';
+import { accountForm } from '../../domain/accountForm';
 import { useRenameAccount } from '../../hooks/useAccount';
 
 export function DetailsSheet({ account, onClose }) {
   const renaming = useRenameAccount();
-  const form = useFormik({
-    initialValues: { role: account.role, name: account.name, employerName: account.employer_name ?? '' },
-    validationSchema: accountForm,
-    onSubmit: (values) => renaming.mutate(accountForm.cast(values), { onSuccess: onClose }),
-  });
   return (
-    <Sheet
+    <FormSheet
       title="Your details"
+      schema={accountForm}
+      initialValues={{ role: account.role, name: account.name, employerName: account.employer_name ?? '' }}
+      submitLabel="Save"
+      saving={renaming}
+      onSubmit={(details) => renaming.mutate(details, { onSuccess: onClose })}
       onClose={onClose}
-      footer={<Button label="Save" busy={renaming.isPending} onPress={form.submitForm} />}
     >
-      <FormikProvider value={form}>
-        <AccountFields role={account.role} />
-      </FormikProvider>
-      <ErrorNotice error={renaming.error} />
-    </Sheet>
+      {() => <AccountFields role={account.role} />}
+    </FormSheet>
   );
 }

@@ -1,14 +1,13 @@
 import { mdiCloudUpload } from '@mdi/js';
-import { useMutation } from '@tanstack/react-query';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { useUploads } from '../../context/UploadsContext';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignOut } from '../../hooks/useSignIn';
 import { countOf } from '../../utils/words';
 
 export function SignOutSheet({ onClose }) {
   const { waiting } = useUploads();
-  const leaving = useMutation({ mutationFn: useSignIn().signOut });
+  const leaving = useSignOut();
   return (
     <ConfirmSheet
       title="Sign out?"

@@ -13,6 +13,16 @@ export function SignIn() {
     setPendingEmail(email);
     go.to('CodeSignIn', { purpose });
   }
+
+  async function submitLogin(login) {
+    try {
+      await signInWithPassword(login);
+    } catch (error) {
+      if (error.code !== 'email_not_confirmed') throw error;
+      askForCode('confirm', login.email);
+    }
+  }
+
   return (
     <PromptForm
       title="Welcome back"
@@ -21,7 +31,7 @@ export function SignIn() {
       schema={signInForm}
       initialValues={{ email: '', password: '' }}
       submitLabel="Sign in"
-      onSubmit={signInWithPassword}
+      onSubmit={submitLogin}
       below={<LinkButton label="New here? Create an account" onPress={() => go.replace('SignUp')} />}
     >
       {({ values, submitForm }) => (

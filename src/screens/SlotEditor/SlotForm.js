@@ -43,7 +43,7 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
     slot
       ? { ...slot, durationMin: String(slot.durationMin) }
       : { id: randomUUID(), ...blankSlot(when), ...applicant };
-  const { form, isRestored, startOver } = useKeptForm(draft, makeValues, {
+  const { form, isRestored, startOver, saveAndDiscardDraft } = useKeptForm(draft, makeValues, {
     validationSchema: slotSchema,
     onSubmit: save,
   });
@@ -52,14 +52,9 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
   const clashes = useClashes({ id, startsAt, durationMin: minutes });
   useHardwareBack(onBack);
 
-  function finish(saved) {
-    draft.discard();
-    onSaved(saved);
-  }
-
   // The server refuses a clash that the recruiter has not been shown.
   function save(values) {
-    saving.mutate({ ...slotSchema.cast(values), despiteClash: clashes.length > 0 }, { onSuccess: finish });
+    saveAndDiscardDraft(saving, { ...slotSchema.cast(values), despiteClash: clashes.length > 0 }, onSaved);
   }
 
   const footer = (

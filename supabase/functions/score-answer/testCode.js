@@ -1,5 +1,6 @@
 import { unavailable } from '../_shared/ai/failures.js';
 import { cleanText } from '../_shared/rules/cleanText.js';
+import { formatArguments } from '../_shared/rules/functionName.js';
 import { callInternal } from '../_shared/supabase.js';
 import { pointsFor, shortened } from './points.js';
 import { sameResult } from './sameResult.js';
@@ -19,7 +20,7 @@ async function runCases({ answer, functionName, testCases }) {
 }
 
 function describeFailure(functionName, { args, expected, returned, fault }) {
-  const call = `${functionName}(${shortened(args.trim().slice(1, -1))})`;
+  const call = `${functionName}(${shortened(formatArguments(args))})`;
   const what = fault ?? `gave ${shortened(returned ?? 'nothing')}, not ${shortened(expected)}`;
   return cleanText(`${call} ${what}.`);
 }

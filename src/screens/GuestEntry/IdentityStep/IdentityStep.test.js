@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { paperTheme } from '../../../styles/theme';
+import { ThemeWrapper } from '../../../../dev/testing/ThemeWrapper';
+import { ScreenStack } from '../../../layouts/ScreenStack';
 import { IdentityStep } from '.';
 
 const mockDeleted = [];
@@ -51,12 +51,12 @@ const press = (name, role = 'button') => act(async () => fireEvent.press(screen.
 async function openCamera({ granted }) {
   const onDone = jest.fn();
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  const GuestEntry = () => <IdentityStep employerName="Northwind Labs" onDone={onDone} />;
   render(
-    <PaperProvider theme={paperTheme}>
-      <NavigationContainer>
-        <IdentityStep employerName="Northwind Labs" onDone={onDone} />
-      </NavigationContainer>
-    </PaperProvider>,
+    <NavigationContainer>
+      <ScreenStack names={['GuestEntry']} components={{ GuestEntry }} />
+    </NavigationContainer>,
+    { wrapper: ThemeWrapper },
   );
   await press('I agree to the face check', 'checkbox');
   await press('Open camera');

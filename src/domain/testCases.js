@@ -1,0 +1,1 @@
+export { formatArguments } from '../../supabase/functions/_shared/rules/functionName';
