@@ -7,7 +7,7 @@ import { runInThread } from './runInThread.js';
 import { runProgram } from './runProgram.js';
 
 // A built-in such as sort cannot be interrupted from inside. Hosted, the platform ends the call, and has
-// no threads. Plain Deno ends nothing, so there the program gets a thread that can be ended.
+// no threads. Plain Deno ends nothing, so there the program gets a thread with a timeout.
 const run = globalThis.Worker ? runInThread : runProgram;
 
 serveActions({

@@ -61,16 +61,15 @@ const newQuickJs = () =>
 /**
  * Calls a function of `code` once for each JSON array in `calls`, each time in a fresh interpreter that has
  * no network, files or secrets. An outcome is `{ returned }` (JSON text, or null) or `{ fault }`.
+ * `runGuarded(callback)` runs each call, and may throw to abort the whole program.
  */
-export async function runProgram({ code, functionName, calls }) {
+export async function runProgram({ code, functionName, calls }, runGuarded = (callback) => callback()) {
   const script = asScript(code);
   const nextTurn = stepBudget();
   let quickJs;
   let crashes = 0;
 
-  async function outcomeOf(args) {
-    if (crashes >= MAX_CRASHES) return OUT_OF_MEMORY;
-    quickJs ??= await newQuickJs();
+  function runCall(args) {
     const turn = nextTurn();
     try {
       return callOnce(quickJs, [SANDBOX_GLOBALS, script, callSource(functionName, args)], turn.shouldStop);
@@ -82,6 +81,12 @@ export async function runProgram({ code, functionName, calls }) {
       }
       return turn.isOver ? RAN_TOO_LONG : fault;
     }
+  }
+
+  async function outcomeOf(args) {
+    if (crashes >= MAX_CRASHES) return OUT_OF_MEMORY;
+    quickJs ??= await newQuickJs();
+    return runGuarded(() => runCall(args));
   }
 
   const outcomes = [];

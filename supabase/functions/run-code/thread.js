@@ -1,6 +1,16 @@
-import { runProgram } from './runProgram.js';
+import { runInNewContext } from 'node:vm';
+import { RAN_TOO_LONG, runProgram } from './runProgram.js';
 
-self.onmessage = async ({ data }) => {
-  self.postMessage('started');
-  self.postMessage(await runProgram(data));
+const TIMEOUT_MS = 5000;
+
+// Deno's Worker.terminate() does not interrupt running code, but a vm timeout does.
+const runWithTimeout = (callback) => runInNewContext('callback()', { callback }, { timeout: TIMEOUT_MS });
+
+self.onmessage = async ({ data: program }) => {
+  try {
+    self.postMessage(await runProgram(program, runWithTimeout));
+  } catch (error) {
+    if (error.code !== 'ERR_SCRIPT_EXECUTION_TIMEOUT') throw error;
+    self.postMessage(program.calls.map(() => RAN_TOO_LONG));
+  }
 };
