@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary } from './src/app/CrashBoundary';
 import { GestureRoot } from './src/app/GestureRoot';
 import { keepAppOffline } from './src/app/keepAppOffline';
+import { reloadOnPageRestore } from './src/app/reloadOnPageRestore';
 import { startCrashReports } from './src/app/startCrashReports';
 import { ToastHost } from './src/app/ToastHost';
 import { useLettering } from './src/app/useLettering';
@@ -26,6 +27,7 @@ export default function App() {
   useEffect(() => {
     startCrashReports();
     keepAppOffline();
+    reloadOnPageRestore();
   }, []);
   return (
     <GestureRoot style={styles.root}>

@@ -6,6 +6,7 @@ import {
   anAssessment,
   expectSaved,
   questionsOf,
+  setVisibility,
   sitAssessment,
   startAsGuest,
   startRecording,
@@ -22,6 +23,19 @@ async function waitForRecordedSeconds(page, minSeconds) {
 async function recordSeconds(page, seconds) {
   await startRecording(page);
   await waitForRecordedSeconds(page, seconds);
+}
+
+/** Saves a take and records the start of another. Resolves to the saved answer rows. */
+async function startRetake(page, attemptId) {
+  await recordSeconds(page, 8);
+  await button(page, 'Stop and save').click();
+  await expect.poll(() => answerRows(attemptId)).toMatchObject([{ is_answered: true }]);
+  await expectSaved(page);
+  const savedAnswers = await answerRows(attemptId);
+  await button(page, 'Record again').click();
+  await button(page, 'Replace it').click();
+  await waitForRecordedSeconds(page, 2);
+  return savedAnswers;
 }
 
 async function reloadPage(page) {
@@ -72,14 +86,7 @@ test("fault 7: an interrupted recording does not replace another device's answer
 
 test('a reload early in a retake keeps the complete take', async ({ page }) => {
   const { attemptId } = await sitAssessment(page, { questions });
-  await recordSeconds(page, 8);
-  await button(page, 'Stop and save').click();
-  await expect.poll(() => answerRows(attemptId)).toMatchObject([{ is_answered: true }]);
-  await expectSaved(page);
-  const expectedAnswers = await answerRows(attemptId);
-  await button(page, 'Record again').click();
-  await button(page, 'Replace it').click();
-  await waitForRecordedSeconds(page, 2);
+  const expectedAnswers = await startRetake(page, attemptId);
 
   await reloadPage(page);
 
@@ -94,4 +101,14 @@ test('the header does not say "Saved" while a recording is in progress', async (
 
   await expect(shown(page, 'Recording…')).toBeVisible();
   await expect(shown(page, /^Saved$/)).toBeHidden();
+});
+
+test('fault 21: a call early in a retake keeps the complete take', async ({ page }) => {
+  const { attemptId } = await sitAssessment(page, { questions });
+  const expectedAnswers = await startRetake(page, attemptId);
+
+  await setVisibility(page, 'hidden');
+
+  await expect(shown(page, 'your earlier one is kept')).toBeVisible();
+  expect(await answerRows(attemptId)).toEqual(expectedAnswers);
 });

@@ -1,6 +1,7 @@
-import { answerRows, attemptRow, lateRows, moveDeadline } from '../dev/testing/guests.js';
+import { sql } from '../dev/testing/database.js';
+import { answerRows, attemptRow, continueElsewhere, lateRows, moveDeadline } from '../dev/testing/guests.js';
 import { INPUT_HEADER } from '../supabase/functions/_shared/rules/transport.js';
-import { button, expect, shown, test } from './support/fixtures.js';
+import { button, expect, field, shown, test } from './support/fixtures.js';
 import {
   anAssessment,
   answerBox,
@@ -15,6 +16,7 @@ import {
   questionsOf,
   recordAnswer,
   secondsOnClock,
+  setVisibility,
   sitAssessment,
   startAsGuest,
   submitAnswers,
@@ -129,6 +131,43 @@ test('fault 7: after a move to another device, reloading the first does not take
   await expect(shown(page, 'Continued somewhere else')).toBeVisible();
   await answerBox(laptop).fill('Finished on the laptop');
   await expect.poll(() => heldText(attemptId)).toEqual({ q1: 'Finished on the laptop' });
+});
+
+test('fault 7: a failed "Continue here" does not take over after reconnecting', async ({ page }) => {
+  const { attemptId } = await sitAssessment(page);
+  const [{ token }] = await sql('select token from assessment_invites where id = $1', [
+    (await attemptRow(attemptId)).invite_id,
+  ]);
+  const otherDevice = await continueElsewhere({ privateToken: token });
+  await setVisibility(page, 'visible');
+  await expect(button(page, 'Continue here')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Continue here').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  const claimResponse = page.waitForResponse((response) =>
+    response.request().postData()?.includes('takeOver'),
+  );
+  await page.context().setOffline(false);
+  await claimResponse;
+
+  expect((await attemptRow(attemptId)).writer).toBe(otherDevice.writer);
+});
+
+test('fault 7: a tab that continues offline shows what another tab has stored since it loaded', async ({
+  page,
+}) => {
+  const { assessment } = await sitAssessment(page, {}, { email });
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(`/a/${assessment.token}`);
+  await field(secondTab, 'E-mail').fill(email);
+  await answerBox(page).fill('Typed after the second tab loaded');
+  await expectSaved(page);
+
+  await page.context().setOffline(true);
+  await button(secondTab, 'Continue').click();
+
+  await expect(answerBox(secondTab)).toHaveValue('Typed after the second tab loaded');
 });
 
 test('fault 10: offline for 60 s, work goes on and then syncs, Submit included', async ({ page }) => {

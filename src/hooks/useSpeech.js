@@ -11,10 +11,10 @@ const CHECKPOINT_INTERVAL_MS = 1000;
 
 const createSaveError = () => new AppError('not_recorded', 'The recording could not be kept. Try again.');
 
-async function finishTake(microphone, onRecorded) {
+async function finishTake(microphone, onRecorded, wasInterrupted) {
   const take = await microphone.stop();
   if (!take.durationSec) throw createSaveError();
-  await onRecorded({ ...take, durationSec: Math.min(take.durationSec, MAX_AUDIO_SEC) });
+  await onRecorded({ ...take, wasInterrupted, durationSec: Math.min(take.durationSec, MAX_AUDIO_SEC) });
 }
 
 /**
@@ -22,27 +22,30 @@ async function finishTake(microphone, onRecorded) {
  * `onRecorded` that was given when it began. `recording` is the take to show: `{ uri, durationSec }`.
  * While recording, `onCheckpoint` receives the partial take every CHECKPOINT_INTERVAL_MS.
  */
-export function useSpeech({ recording, onRecorded, onCheckpoint }) {
+export function useSpeech({ questionId, recording, onRecorded, onCheckpoint }) {
   const microphone = useMicrophone();
   const settings = useDeviceSettings();
   const [state, setState] = useState({});
+  const [takeQuestionId, setTakeQuestionId] = useState();
   const takeCallback = useRef(null);
   const isStartRequested = useRef(false);
 
   const stopRecording = useCallback(
-    async (outcome) => {
+    async ({ wasInterrupted } = {}) => {
       const onTakeFinished = takeCallback.current;
       takeCallback.current = null;
       isStartRequested.current = false;
       if (!onTakeFinished) return;
       setState({ isBusy: true });
-      await finishTake(microphone, onTakeFinished).then(
-        () => setState({ ...outcome }),
+      await finishTake(microphone, onTakeFinished, wasInterrupted).then(
+        () => setState({ wasInterrupted }),
         (error) => setState({ error: error instanceof AppError ? error : createSaveError() }),
       );
     },
     [microphone],
   );
+
+  const interruptRecording = useCallback(() => stopRecording({ wasInterrupted: true }), [stopRecording]);
 
   async function openMicrophone() {
     const problem = await microphone.requestAccess();
@@ -55,13 +58,13 @@ export function useSpeech({ recording, onRecorded, onCheckpoint }) {
 
   async function startRecording() {
     isStartRequested.current = true;
+    setTakeQuestionId(questionId);
     setState({ isBusy: true });
     setState(await openMicrophone().catch(() => ({ problem: microphoneProblems.missing })));
   }
 
   useEffect(() => {
     if (!state.isRecording) return undefined;
-    const interruptRecording = () => stopRecording({ wasInterrupted: true });
     const unsubscribe = watchBackground(interruptRecording);
     const timer = setInterval(() => {
       const { isRecording, durationSec } = microphone.readStatus();
@@ -72,7 +75,7 @@ export function useSpeech({ recording, onRecorded, onCheckpoint }) {
       unsubscribe();
       clearInterval(timer);
     };
-  }, [state.isRecording, microphone, stopRecording]);
+  }, [state.isRecording, microphone, stopRecording, interruptRecording]);
 
   const emitCheckpoint = useEffectEvent(() => {
     const partialTake = takeCallback.current && microphone.getPartialTake();
@@ -86,14 +89,16 @@ export function useSpeech({ recording, onRecorded, onCheckpoint }) {
   }, [state.isRecording]);
 
   // Before other effects are undone, because one of them releases the phone's recorder.
-  useLayoutEffect(() => () => void stopRecording(), [stopRecording]);
+  useLayoutEffect(() => () => void interruptRecording(), [interruptRecording]);
 
   return {
     ...state,
+    wasInterrupted: state.wasInterrupted && takeQuestionId === questionId,
     recording,
     settings,
     start: startRecording,
     stop: stopRecording,
+    interrupt: interruptRecording,
     readStatus: microphone.readStatus,
   };
 }

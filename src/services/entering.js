@@ -1,4 +1,4 @@
-import { freeSeat, openSeats, sitDown } from './seats';
+import { freeSeat, openSeats, reloadSeat, sitDown } from './seats';
 
 const RETRY_WAITS_MS = [500, 1500];
 
@@ -31,7 +31,7 @@ export async function startAttempt(token, { photos = [], ...details }) {
 
 /** Makes this window the writer. With no connection, an earlier seat goes on from the device's copy. */
 export async function continueAttempt(token, earlierSeat) {
-  const seat = earlierSeat ?? (await freeSeat(token));
+  const seat = await (earlierSeat ? reloadSeat(earlierSeat) : freeSeat(token));
   if (earlierSeat) {
     await seat.run.restoreRecordingCheckpoint();
     await seat.run.sync();

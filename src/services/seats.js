@@ -49,6 +49,16 @@ export function runOf(seat) {
   return runs.get(seat.key);
 }
 
+/** Replaces the seat's autosave with one read from storage, which another tab may have written to since. */
+export async function reloadSeat(seat) {
+  const staleRun = await runOf(seat);
+  if (staleRun.getSnapshot().hasLocalCopy) {
+    staleRun.close();
+    runs.delete(seat.key);
+  }
+  return { ...seat, run: await runOf(seat) };
+}
+
 /** A link's seats, or with no token every link's, each with its `run`. What they left unsent goes out. */
 export async function openSeats(token = '') {
   const names = (await deviceStore.keysUnder(SEATS + token).catch(ignore)) ?? [];

@@ -117,8 +117,9 @@ begin
   return private.attempt_reply(hold.attempt, hold.writer);
 end $$;
 
-create function public.guest_take_over(p_token text, p_key text, p_claim text) returns jsonb
-language plpgsql set search_path = '' as $$
+-- With p_expected_writer, a new claim succeeds only while that writer is the current one.
+create function public.guest_take_over(p_token text, p_key text, p_claim text, p_expected_writer integer default null)
+returns jsonb language plpgsql set search_path = '' as $$
 declare
   max_writers constant integer := 1000;
   hash constant bytea := private.guest_key_hash(p_token, p_key);
@@ -138,6 +139,8 @@ begin
       perform private.refuse_guest_link('submitted');
     end if;
     return public.guest_resume(p_token, p_key);
+  elsif attempt.writer <> p_expected_writer then
+    perform private.refuse(409, 'writer_changed', 'Another tab or device has taken over.');
   elsif attempt.writer >= max_writers then
     perform private.refuse(403, 'too_many_takeovers', 'This attempt has changed tab or device too many times.');
   end if;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../styles/theme';
 import { AccessDenied } from '../AccessDenied';
+import { Announcement } from '../Announcement';
 import { AudioPlayer } from '../AudioPlayer';
 import { Button } from '../Button';
 import { Column } from '../Column';
@@ -11,7 +12,13 @@ import { ErrorNotice } from '../ErrorNotice';
 import { Text } from '../Text';
 import { Dial, LiveDial } from './Dial';
 
+function getInterruptionNote({ recording, wasInterrupted }) {
+  if (recording.wasInterrupted) return 'The recording was interrupted. What you had said is kept.';
+  return wasInterrupted ? 'The new recording was interrupted, so your earlier one is kept.' : null;
+}
+
 function Recorded({ speech, locked }) {
+  const interruptionNote = getInterruptionNote(speech);
   const [isAsking, setAsking] = useState(false);
   function replaceRecording() {
     setAsking(false);
@@ -20,11 +27,12 @@ function Recorded({ speech, locked }) {
   return (
     <>
       <Dial seconds={speech.recording.durationSec} caption="Recorded" />
-      {(speech.wasInterrupted || speech.recording.wasInterrupted) && (
+      {interruptionNote && (
         <Text variant="caption" tone="gold" role="status" center>
-          The recording was interrupted. What you had said is kept.
+          {interruptionNote}
         </Text>
       )}
+      <Announcement message={interruptionNote} />
       <AudioPlayer {...speech.recording} label="your recording" />
       <Button
         compact

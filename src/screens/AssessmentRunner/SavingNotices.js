@@ -7,6 +7,9 @@ import { Banner } from './Banner';
 function adviceWhenCutOff(state) {
   const waiting = waitingCountOf(state);
   if (state.isSubmitting) return 'Keep this open. We submit as soon as the connection is back.';
+  if (state.isSubmitUnconfirmed) {
+    return 'Your Submit may have reached us. If it did, further changes count only if the recruiter accepts them.';
+  }
   const advice = waiting
     ? `Keep going, and reconnect before time runs out to send ${countOf(waiting, 'answer')}.`
     : 'Keep going. Everything so far has been sent.';

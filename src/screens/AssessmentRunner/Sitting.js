@@ -44,6 +44,7 @@ export function Sitting({ run, token }) {
   const scrollRef = useRef(null);
   const question = questions[index];
   const speech = useSpeech({
+    questionId: question?.id,
     recording: useRecording(run, question?.id),
     onRecorded: (take) => run.saveRecording(question.id, take),
     onCheckpoint: (partialTake) => run.saveRecordingCheckpoint(question.id, partialTake),
@@ -51,10 +52,10 @@ export function Sitting({ run, token }) {
 
   useScreenAwake();
 
-  const stopRecording = speech.stop;
+  const interruptRecording = speech.interrupt;
   useEffect(() => {
-    if (isTimeUp) stopRecording();
-  }, [isTimeUp, stopRecording]);
+    if (isTimeUp) interruptRecording();
+  }, [isTimeUp, interruptRecording]);
 
   useLayoutEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
@@ -67,7 +68,7 @@ export function Sitting({ run, token }) {
   }, []);
 
   function turnTo(nextIndex) {
-    stopRecording();
+    interruptRecording();
     setOverviewOpen(false);
     run.turnTo(nextIndex);
   }
@@ -126,7 +127,7 @@ export function Sitting({ run, token }) {
           message="The clock goes on while you are away. Open your link again to continue. At zero we submit what is saved."
           confirmLabel="Leave"
           cancelLabel="Stay"
-          onConfirm={() => stopRecording().then(leavePrompt.onConfirm)}
+          onConfirm={() => interruptRecording().then(leavePrompt.onConfirm)}
           onClose={leavePrompt.onClose}
         />
       )}

@@ -11,6 +11,8 @@ const BEFORE_OPENING = {
   unsent: [],
   uploads: [],
   isSubmitting: false,
+  // A cancelled Submit may have reached the server. The next reply shows whether it did.
+  isSubmitUnconfirmed: false,
   isWriter: true,
   isTimeUp: false,
   isGuess: false,

@@ -17,26 +17,30 @@ export function createConversation({ ask, newId, copy, sheet, state, update }) {
     if (state().hasLocalCopy) await copy.write('attempt', state().attempt);
   }
 
-  async function sendClaim() {
+  async function sendClaim({ isForced }) {
     await copy.write('claim', claim);
+    // A claim that is sent in the background must not displace another device.
+    const expectedWriter = isForced ? undefined : (state().attempt?.writer ?? 0);
     try {
-      const reply = await ask('takeOver', { claim });
+      const reply = await ask('takeOver', { claim, expectedWriter });
       await adopt(reply, reply.writer - 1);
     } catch (error) {
-      if (error.code !== 'already_submitted' || !state().attempt) throw error;
-      await ask('resume');
+      if (error.code === 'writer_changed') update({ isWriter: false });
+      else if (error.code === 'already_submitted' && state().attempt) await ask('resume');
+      else throw error;
     }
     await copy.remove('claim');
     claim = null;
   }
 
   // Until a claim is answered, nobody knows which writer number the drafts belong under.
-  const settleClaim = () => claim && (claiming ??= sendClaim().finally(() => (claiming = null)));
+  const settleClaim = (options = {}) =>
+    claim && (claiming ??= sendClaim(options).finally(() => (claiming = null)));
 
-  function takeOver() {
+  function claimWriterNumber(options) {
     hasOwnNumber = true;
     claim ??= newId();
-    return settleClaim();
+    return settleClaim(options);
   }
 
   function keepResult(draft, { outcome, message }) {
@@ -61,7 +65,10 @@ export function createConversation({ ask, newId, copy, sheet, state, update }) {
   }
 
   return {
-    takeOver,
+    async takeOver() {
+      await claiming?.catch(() => {});
+      await claimWriterNumber({ isForced: true });
+    },
 
     async start(details) {
       await adopt(await ask('start', details));
@@ -83,7 +90,7 @@ export function createConversation({ ask, newId, copy, sheet, state, update }) {
       if (!state().attempt) await adopt(await ask('resume'));
       const writers = sheet.outbox.getSnapshot().map(({ value }) => value.writer);
       for (const writer of new Set([state().attempt.writer, ...writers])) await sendAs(writer);
-      if (wantsOwnNumber && !hasOwnNumber && state().isWriter && !state().receipt) await takeOver();
+      if (wantsOwnNumber && !hasOwnNumber && state().isWriter && !state().receipt) await claimWriterNumber();
     },
   };
 }

@@ -28,6 +28,7 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
   const { saveCheckpoint, deleteCheckpoint, restoreCheckpoint, restoreStaleCheckpoint } =
     createRecordingCheckpoint({ ...shared, key, files, copy, addRecording: uploads.addRecording });
   let poll = null;
+  let isResumed = false;
 
   function followClock(clock) {
     const isZeroNow = clock.isTimeUp && !state().isTimeUp;
@@ -66,8 +67,9 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
   function keepWatch() {
     const { attempt, receipt, fault, isTimeUp, isClosed } = state();
     timers.clearTimeout(poll);
-    if (isClosed || receipt || !attempt) return;
-    copy.write('clock', countdown.reading());
+    const isAwaitingAttempt = isResumed && fault?.isRetryable;
+    if (isClosed || receipt || !(attempt || isAwaitingAttempt)) return;
+    if (attempt) copy.write('clock', countdown.reading());
     const quietMs = isTimeUp ? CLOSING_POLL_MS : IDLE_POLL_MS;
     poll = timers.setTimeout(sync, fault ? FAULT_POLL_MS : quietMs);
   }
@@ -112,7 +114,6 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     reconnect,
     close,
     msLeft: countdown.msLeft,
-    cancelSubmit: sheet.cancelSubmit,
     addPhoto: uploads.addPhoto,
     saveRecording,
     saveRecordingCheckpoint: saveCheckpoint,
@@ -136,6 +137,7 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
 
     /** Carries on after a restart. Unlike takeOver, it yields to a device that has taken over since. */
     resume() {
+      isResumed = true;
       conversation.claimIfStillWriter();
       return sync();
     },
@@ -157,6 +159,11 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     },
 
     submit: () => sheet.queueSubmit().then(sync),
+
+    cancelSubmit() {
+      update({ isSubmitUnconfirmed: true });
+      return sheet.cancelSubmit();
+    },
 
     sleep() {
       countdown.sleep();

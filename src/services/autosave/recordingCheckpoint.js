@@ -28,13 +28,9 @@ export function createRecordingCheckpoint({ key, files, timers, copy, state, add
     const metadata = await copy.read(METADATA_KEY);
     if (!metadata || !state().attempt) return;
     const { questionId, ...take } = metadata;
-    const savedDurationSec = state().answers[questionId]?.durationSec ?? 0;
     try {
       const uri = await files.uriOf(fileName);
-      // A fragment of a retake must not replace a longer, complete take.
-      if (uri && take.durationSec > savedDurationSec) {
-        await addRecording(questionId, { ...take, uri, wasInterrupted: true });
-      }
+      if (uri) await addRecording(questionId, { ...take, uri, wasInterrupted: true });
       await deleteCheckpoint();
     } catch {
       // A storage error must not block the attempt. The checkpoint stays for the next launch.

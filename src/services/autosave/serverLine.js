@@ -12,7 +12,7 @@ export function createServerLine({ token, key, call, timers, countdown, state, u
       update({ deadline: reply.deadline });
     }
     if (reply.receipt && (isLatest || !state().receipt)) onReceipt(reply.receipt);
-    update({ fault: null, isSlow: false });
+    update({ fault: null, isSlow: false, isSubmitUnconfirmed: false });
   }
 
   return async function ask(action, input, file) {

@@ -50,11 +50,20 @@ export function createUploads({ store, prefix, timers, files, newId, state, upda
     return fileName;
   }
 
+  function getSavedDurationSec(questionId) {
+    // After the receipt, a take that is still uploading is no longer among the answers.
+    const take =
+      state().answers[questionId] ?? state().uploads.find((upload) => upload.questionId === questionId);
+    return take?.durationSec ?? 0;
+  }
+
   return {
     outbox,
     release,
 
     async addRecording(questionId, { uri, durationSec, mimeType, wasInterrupted }) {
+      // A fragment of a retake must not replace a longer take.
+      if (wasInterrupted && durationSec <= getSavedDurationSec(questionId)) return;
       const fileName = await keep(uri, getFileExtension(mimeType));
       const file = await files.read(fileName);
       if (file.byteLength > MAX_AUDIO_BYTES) {

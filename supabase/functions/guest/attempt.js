@@ -62,8 +62,10 @@ export const attemptActions = {
       claim: string()
         .matches(/^[!-~]{8,64}$/, 'claim must be 8 to 64 characters.')
         .required(),
+      expectedWriter: writer.min(0).notRequired(),
     },
-    run: ({ input, sql }) => sql('guest_take_over', { p_claim: input.claim }),
+    run: ({ input, sql }) =>
+      sql('guest_take_over', { p_claim: input.claim, p_expected_writer: input.expectedWriter }),
   }),
   save: saving({ thenSubmit: false }),
   submit: saving({ thenSubmit: true }),

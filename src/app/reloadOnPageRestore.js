@@ -1,0 +1,2 @@
+/** Only a browser has a back/forward cache. */
+export function reloadOnPageRestore() {}
