@@ -62,6 +62,7 @@ create table public.assessment_invites (
   created_at timestamptz not null default now()
 );
 create index invites_by_assessment on public.assessment_invites (assessment_id, guest_email);
+create index invites_by_invitee on public.assessment_invites (invitee_id);
 create index invites_by_candidate on public.assessment_invites (candidate_id);
 create index invites_by_application on public.assessment_invites (application_id);
 alter table public.assessment_invites enable row level security;

@@ -31,6 +31,15 @@ create index attempts_awaiting_deletion on public.assessment_attempts (deletion_
   where deletion_requested_at is not null;
 alter table public.assessment_attempts enable row level security;
 
+-- The invite of each attempt with a deletion request, and the same guest's unused invites. They leave with it.
+create view private.invites_awaiting_deletion as
+select invite.id, attempt.id as attempt_id
+from public.assessment_attempts attempt
+join public.assessment_invites used on used.id = attempt.invite_id
+join public.assessment_invites invite on invite.invitee_id = used.invitee_id
+where attempt.deletion_requested_at is not null
+  and (invite.id = used.id or (invite.started_at is null and invite.candidate_id is null));
+
 create table private.attempt_takeovers (
   attempt_id uuid not null references public.assessment_attempts on delete cascade,
   writer integer not null,

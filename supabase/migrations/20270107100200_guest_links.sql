@@ -23,6 +23,7 @@ begin
     -- The invite remembers its start, so it stays used after its attempt is purged.
     when invite.started_at is not null then 'submitted'
     when invite.revoked_at is not null or p_token = any (assessment.revoked_tokens) then 'revoked'
+    when exists (select from private.invites_awaiting_deletion where id = invite.id) then 'closed'
     when target.is_open and not exists (
       select from public.users where id = invite.candidate_id and deletion_requested_at is not null
     ) then 'ready'

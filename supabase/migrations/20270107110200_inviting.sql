@@ -10,12 +10,13 @@ from public.assessment_invites invite
 join public.assessments assessment on assessment.id = invite.assessment_id
 left join public.users candidate on candidate.id = invite.candidate_id
 left join public.assessment_attempts attempt on attempt.invite_id = invite.id
-where candidate.deletion_requested_at is null and attempt.deletion_requested_at is null
-  and (invite.started_at is not null or invite.candidate_id is not null or invite.invitee_id not in (
-    select used.invitee_id from public.assessment_attempts hidden
-    join public.assessment_invites used on used.id = hidden.invite_id
-    where hidden.deletion_requested_at is not null
-  ));
+where candidate.deletion_requested_at is null and invite.id not in (select id from private.invites_awaiting_deletion);
+
+create function private.refuse_if_awaiting_deletion(p_invite_id uuid) returns void
+language sql set search_path = '' as $$
+  select private.refuse(409, 'deletion_requested', 'This person has asked for their data to be deleted.')
+  from private.invites_awaiting_deletion where id = p_invite_id
+$$;
 
 -- Locked, so that a Start at the same moment comes wholly before or wholly after the change.
 create function private.lock_own_invite(p_id uuid) returns public.assessment_invites
@@ -98,7 +99,6 @@ language plpgsql security definer set search_path = '' as $$
 declare
   earlier constant public.assessment_invites := private.lock_own_invite(p_id);
   fresh_id uuid;
-  fresh_invite jsonb;
 begin
   perform private.begin_inviting(earlier.assessment_id);
   if exists (select from public.applications where id = earlier.application_id and stage = 'Rejected') then
@@ -116,11 +116,8 @@ begin
     )
     returning id into fresh_id;
   end if;
-  select to_jsonb(invite) into fresh_invite from private.visible_invites invite where id = fresh_id;
-  if not found then
-    perform private.refuse(409, 'deletion_requested', 'This person has asked for their data to be deleted.');
-  end if;
-  return fresh_invite;
+  perform private.refuse_if_awaiting_deletion(fresh_id);
+  return (select to_jsonb(invite) from private.visible_invites invite where id = fresh_id);
 end $$;
 
 create function public.set_extra_time(p_id uuid, p_minutes integer) returns void

@@ -83,6 +83,7 @@ returns jsonb language plpgsql set search_path = '' as $$
 declare
   assessment public.assessments;
   invite public.assessment_invites;
+  guest_invite_ids uuid[];
 begin
   select * into assessment from public.assessments
   where id = p_assessment_id and recruiter_id = p_application.recruiter_id;
@@ -90,9 +91,14 @@ begin
     perform private.refuse(404, 'not_found', 'This assessment is no longer available.');
   end if;
 
+  guest_invite_ids := array(
+    select id from public.assessment_invites
+    where assessment_id = assessment.id and application_id is null and not from_shared_link
+      and guest_email = (select email from public.users where id = p_application.candidate_id)
+  );
+  perform private.refuse_if_awaiting_deletion(id) from unnest(guest_invite_ids) id;
   update public.assessment_invites set candidate_id = p_application.candidate_id, application_id = p_application.id
-  where assessment_id = assessment.id and application_id is null and not from_shared_link
-    and guest_email = (select email from public.users where id = p_application.candidate_id);
+  where id = any (guest_invite_ids);
   select * into invite from public.assessment_invites
   where application_id = p_application.id and assessment_id = assessment.id and revoked_at is null
   order by created_at desc limit 1;

@@ -36,6 +36,8 @@ $$;
 
 create function public.cancel_account_deletion() returns jsonb
 language sql security definer set search_path = '' as $$
+  -- The account before its invites, as the purge locks them.
+  select from public.users where id = auth.uid() for no key update;
   update public.assessment_invites set candidate_id = null where candidate_id = auth.uid() and application_id is null;
   update public.users set deletion_requested_at = null where id = auth.uid() returning to_jsonb(users);
 $$;

@@ -68,13 +68,13 @@ language plpgsql set search_path = '' as $$
 declare
   used_invite_id uuid;
 begin
-  delete from public.assessment_attempts where id = p_id and private.purge_time(deletion_requested_at) <= now()
-  returning invite_id into used_invite_id;
+  select invite_id into used_invite_id from public.assessment_attempts
+  where id = p_id and private.purge_time(deletion_requested_at) <= now() for update;
   if not found then return; end if;
+  delete from public.assessment_invites
+  where started_at is null and id in (select id from private.invites_awaiting_deletion where attempt_id = p_id);
+  delete from public.assessment_attempts where id = p_id;
   perform private.drop_tasks_of(array[p_id]);
-  delete from public.assessment_invites unused using public.assessment_invites used
-  where used.id = used_invite_id and (unused.assessment_id, unused.invitee_id) = (used.assessment_id, used.invitee_id)
-    and unused.started_at is null and unused.candidate_id is null;
   delete from public.assessment_invites where id = used_invite_id and from_shared_link;
   update public.assessment_invites set guest_name = null, guest_email = null where id = used_invite_id;
 end $$;

@@ -78,15 +78,16 @@ test('a deletion request does not make an address eligible for a second invite',
   expect(await invite(crowd(1))).toEqual({ created: 0, invites: [] });
 });
 
-test('a deletion request hides the unused invite that was derived from the attempt', async () => {
+test('a deletion request hides and closes the unused invite that was derived from the attempt', async () => {
   const { id, token } = await newInvite(recruiter, assessment);
   const guest = await startGuest(token);
   await guest.submit();
-  await callAs(recruiter, 'invite_again', { id });
+  const derivedInvite = await callAs(recruiter, 'invite_again', { id });
 
   await guest.call('requestDeletion');
 
   expect((await call('export_invites')).rows).toEqual([]);
+  expect(await openLink(derivedInvite.token)).toMatchObject({ state: 'closed', name: null });
 });
 
 test('Start includes extra time that a concurrent transaction is setting', async () => {
