@@ -14,4 +14,7 @@ export function createFormDraft(values, baseline) {
   return changes.length ? { id: values.id, ...Object.fromEntries(changes) } : null;
 }
 
+/** Keeps every field, because a new record's defaults, such as its currency, may differ when it is restored. */
+export const createNewRecordDraft = (values, baseline) => createFormDraft(values, baseline) && values;
+
 export const applyFormDraft = (draft, baseline) => ({ ...baseline, ...draft });

@@ -14,16 +14,18 @@ const MULTIPLIERS = {
   mil: 1e6,
   million: 1e6,
 };
-const CURRENCY_CODE = new RegExp(`(?<=^|[^a-z]|\\d[km])(?:${CURRENCY_CODES.join('|')})(?![a-z])`, 'i');
+const CURRENCY_ALIASES = { RMB: 'CNY', NIS: 'ILS', KSH: 'KES' };
+const CURRENCY_CODE = new RegExp(
+  `(?<=^|[^a-z]|\\d[km])(?:${[...CURRENCY_CODES, ...Object.keys(CURRENCY_ALIASES)].join('|')})(?![a-z])`,
+  'i',
+);
 const CURRENCY_MARK = /[$€£¥₹]|[.,]-$/g;
 // A point or comma before three digits groups thousands, as in 50.000 and 1,20,000. Any other starts the cents.
 const AMOUNT = /^(\d{1,3}(?:[.,]\d{2,3})*[.,]\d{3}(?![a-z])|\d+)(?:[.,](\d{1,3}))?([a-z]*)$/;
 
 export const PERIOD_WORDS = { year: 'a year', month: 'a month', hour: 'an hour' };
 
-/** The number in "50k", "50,000", "50 000" or "€18,50": null when blank, and NaN when it is none. */
-export function parseAmount(text = '') {
-  if (!text.trim()) return null;
+function splitAmount(text) {
   const bare = text
     .normalize('NFKC')
     .replace(CURRENCY_CODE, '')
@@ -31,14 +33,24 @@ export function parseAmount(text = '') {
     .replace(/[\s'’_]/g, '')
     .replace(CURRENCY_MARK, '');
   const [, whole, cents = '0', suffix] = AMOUNT.exec(bare) ?? [];
-  if (!whole) return NaN;
-  return Math.round(Number(`${whole.replace(/\D/g, '')}.${cents}`) * MULTIPLIERS[suffix] * 100) / 100;
+  return {
+    value: whole ? Number(`${whole.replace(/\D/g, '')}.${cents}`) : NaN,
+    multiplier: MULTIPLIERS[suffix],
+  };
+}
+
+/** The number in "50k", "50,000", "50 000" or "€18,50": null when blank, and NaN when it is none. */
+export function parseAmount(text = '') {
+  if (!text.trim()) return null;
+  const { value, multiplier } = splitAmount(text);
+  return Math.round(value * multiplier * 100) / 100;
 }
 
 /** The currency that `text` names by symbol or code, or `currentCurrency` if it names none. */
 export function detectCurrency(text, currentCurrency) {
-  const code = CURRENCY_CODE.exec(text);
-  if (code) return code[0].toUpperCase();
+  const code = CURRENCY_CODE.exec(text)?.[0].toUpperCase();
+  if (code) return CURRENCY_ALIASES[code] ?? code;
+  if (/lpa/i.test(text)) return 'INR';
   const symbolCurrency = Object.keys(SYMBOLS).find((currency) => text.includes(SYMBOLS[currency]));
   // Many currencies use "$", so it does not override one that has no symbol of its own in SYMBOLS.
   if (symbolCurrency === 'USD' && !SYMBOLS[currentCurrency]) return currentCurrency;
@@ -48,8 +60,8 @@ export function detectCurrency(text, currentCurrency) {
 /** In a range such as "50" to "60k", the maximum's suffix applies to the minimum too. */
 function parseMinimum({ salaryMin, salaryMax }) {
   const [minimum, maximum] = [salaryMin, salaryMax].map(parseAmount);
-  const sharesSuffix = /\d\s*k\b/i.test(salaryMax) && minimum > 0 && minimum * 1000 <= maximum;
-  return sharesSuffix ? minimum * 1000 : minimum;
+  const scaledMinimum = Math.round(minimum * splitAmount(salaryMax ?? '').multiplier * 100) / 100;
+  return minimum > 0 && scaledMinimum <= maximum ? scaledMinimum : minimum;
 }
 
 /** "58,000", "18.50", or '' for no amount. */

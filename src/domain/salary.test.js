@@ -16,6 +16,7 @@ test.each([
   'CHF 50’000.-',
   '50k EUR',
   '50kEUR',
+  'RMB 50000',
   '５００００',
   '0.05m',
 ])('%s is fifty thousand', (text) => expect(parseAmount(text)).toBe(50_000));
@@ -57,6 +58,8 @@ test.each([
   ['SEK 400k', 'EUR', 'SEK'],
   ['$50k', 'EUR', 'USD'],
   ['$50k', 'CAD', 'CAD'],
+  ['Ksh 50,000', 'USD', 'KES'],
+  ['18 LPA', 'USD', 'INR'],
   ['50k', 'GBP', 'GBP'],
   ['60k OTE', 'GBP', 'GBP'],
 ])('typing %j while the currency is %s selects %s', (text, currentCurrency, expectedCurrency) => {
@@ -65,6 +68,7 @@ test.each([
 
 test.each([
   ['50', '60k', 50_000],
+  ['12', '18 LPA', 1_200_000],
   ['500', '2k', 500],
   ['50', '60,000', 50],
 ])('a range from %j to %j has the minimum %i', (salaryMin, salaryMax, expectedMinimum) => {

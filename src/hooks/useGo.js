@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { allTabs } from '../config/routes';
 
+const waitForPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 const findTab = (screen) => allTabs.find(([, screens]) => screens.includes(screen));
 
 function navigateInTabs(navigation, screen, params) {
@@ -26,6 +28,11 @@ function createNavigationActions(navigation) {
       else navigation.replace(screen, params);
     },
     push: (screen, params) => navigation.push(screen, params),
+    /** Navigation state renders synchronously, so the tapped control is allowed to paint first. */
+    async setParamsAfterPaint(params) {
+      await waitForPaint();
+      navigation.setParams(params);
+    },
     /** From a guest screen to Welcome, or to the signed-in user's last screen. */
     home: () => navigation.popTo('Account'),
     // After a reload the stack has one route, so it is replaced by the stack's initial screen.

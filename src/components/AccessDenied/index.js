@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { Disc } from '../Disc';
@@ -13,6 +14,7 @@ export function AccessDenied({ icon, title, message, settings, onRetry }) {
   const [showsSteps, setShowsSteps] = useState(false);
   return (
     <Column center role="alert">
+      <Announcement message={title} />
       <Disc icon={icon} size={56} />
       <Text variant="heading" center>
         {title}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
-import { useOptimisticSelection } from './useOptimisticSelection';
+import { useOptimisticSelection } from '../Touch/useOptimisticSelection';
 
 /** One choice among `options`, each `{ value, label }`. */
 export function ChipGroup({ label, options, value, onChange }) {

@@ -10,8 +10,9 @@ export function KeyboardCollapsible({ style, children }) {
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) =>
-        setCollapsed(endCoordinates.screenY < MIN_HEIGHT_ABOVE_KEYBOARD),
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates: { screenY } }) =>
+        // iOS reports a screenY of 0 under "Prefer Cross-Fade Transitions".
+        setCollapsed(screenY > 0 && screenY < MIN_HEIGHT_ABOVE_KEYBOARD),
       ),
       Keyboard.addListener('keyboardDidHide', () => setCollapsed(false)),
     ];

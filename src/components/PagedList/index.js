@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '../Button';
 import { Column } from '../Column';
@@ -10,7 +10,8 @@ import { rowStyle } from './rowStyle';
 
 // FlatList re-renders every mounted cell when it adds a batch.
 const MemoizedRow = memo(function MemoizedRow({ row, renderRow }) {
-  return <View style={rowStyle}>{renderRow(row)}</View>;
+  // An update renders in the background, so that a tap in the header or a sheet does not wait for every row.
+  return useDeferredValue(<View style={rowStyle}>{renderRow(row)}</View>);
 });
 
 /**

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { MAX_ANSWER_CHARS } from '../../domain/guestLimits';
 import { colors, radius, space, type } from '../../styles/theme';
 import { countOf } from '../../utils/words';
+import { Announcement } from '../Announcement';
 import { Text } from '../Text';
 import { SymbolRow } from './SymbolRow';
 import { useEditor } from './useEditor';
@@ -45,6 +46,7 @@ export function TypedAnswer({ question, value, onChange, locked }) {
         {...inputProps}
       />
       <RoomLeft chars={text.length} />
+      {text.length > MAX_ANSWER_CHARS && <Announcement message="Your answer is too long to be sent whole." />}
       {isCode && <SymbolRow disabled={locked} onInsert={insert} />}
     </>
   );

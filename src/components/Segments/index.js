@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../styles/theme';
-import { useOptimisticSelection } from '../ChipGroup/useOptimisticSelection';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
+import { useOptimisticSelection } from '../Touch/useOptimisticSelection';
 
 /** Switches between views of one screen. Each option is `{ value, label }`. */
 export function Segments({ label, options, value, onChange }) {

@@ -1,16 +1,20 @@
 import { selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 const SELECTION_ROLES = new Set(['radio', 'checkbox', 'tab']);
 
-export function BaseTouch({ onPress, children, ...props }) {
+export function BaseTouch({ role, onPress, children, ...props }) {
+  // iOS has no accessibility trait for a tab, and VoiceOver would read it as plain text.
+  const nativeRole = Platform.OS === 'ios' && role === 'tab' ? 'button' : role;
+
   function handlePress() {
-    if (SELECTION_ROLES.has(props.role)) selectionAsync();
+    if (SELECTION_ROLES.has(role)) selectionAsync();
     onPress();
   }
 
   return (
-    <TouchableRipple borderless onPress={handlePress} {...props}>
+    <TouchableRipple borderless role={nativeRole} onPress={handlePress} {...props}>
       <>{children}</>
     </TouchableRipple>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { getUploadBadge } from '../../data/uploadBadges';
 import { describeUpload } from '../../domain/uploads';
+import { Announcement } from '../Announcement';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Column } from '../Column';
@@ -38,6 +39,7 @@ export function WaitingUploads({ uploads, only = () => true }) {
             {entry.isRefused && (
               <>
                 <Text role="alert">{entry.error.message}</Text>
+                <Announcement message={entry.error.message} />
                 <Row wrap>
                   <Button compact grow kind="second" label="Retry" onPress={uploads.retryRefused} />
                   <Button compact grow kind="raised" label="Discard" onPress={() => setDoomed(entry)} />

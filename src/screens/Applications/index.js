@@ -21,12 +21,12 @@ const FILTERS = [
 
 const isApplication = ({ kind }) => kind === 'application';
 
-export function Applications({ route, navigation }) {
+export function Applications({ route }) {
   const go = useGo();
   const uploads = useUploads();
   const stage = STAGES.find((known) => known === route.params?.stage);
   const query = useOwnApplications(stage);
-  const filterBy = (chosen) => navigation.setParams({ stage: chosen });
+  const filterBy = (chosen) => go.setParamsAfterPaint({ stage: chosen });
   const isOnItsWay = uploads.entries.some(({ value }) => isApplication(value));
   const hasNone = !stage && query.data?.pages[0].rows.length === 0;
   const empty = stage

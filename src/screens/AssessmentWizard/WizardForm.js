@@ -1,6 +1,7 @@
 import { FormikProvider } from 'formik';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Announcement } from '../../components/Announcement';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -68,6 +69,7 @@ export function WizardForm({ title, jobs, draft, startingValues, onSaved, onPrev
         <Text variant="title" center aria-live="polite" style={styles.heading}>
           {heading}
         </Text>
+        <Announcement message={heading} />
         {isRestored && <RestoredNotice onDiscard={startOver} />}
         <Step form={form} jobs={jobs} />
       </Screen>

@@ -52,7 +52,10 @@ export function useWizard(draft, createBaseline, onSaved) {
     form,
     saving,
     isRestored,
-    startOver,
+    startOver() {
+      saving.reset();
+      startOver();
+    },
     linkRemovalPrompt: isConfirmingLinkRemoval && {
       onConfirm: () => saveAssessment(values),
       onClose: () => setConfirmingLinkRemoval(false),

@@ -3,13 +3,16 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Announcement } from '../../components/Announcement';
 import { Block } from '../../components/Block';
 import { IconButton } from '../../components/IconButton';
 import { LinkButton } from '../../components/LinkButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
+import { useOptimisticSelection } from '../../components/Touch/useOptimisticSelection';
 import { WarmFill } from '../../components/WarmFill';
 import { weeksOfMonth } from '../../domain/calendar';
 import { textSize } from '../../styles/lettering';
@@ -19,7 +22,8 @@ import { formatMonth, formatWholeDay } from './dayNames';
 const WEEKDAY_LETTERS = [...'MTWTFSS'];
 const STEPS = { month: { noun: 'month', add: addMonths }, week: { noun: 'day', add: addDays } };
 
-function DayCell({ day, isChosen, isBusy, onPress }) {
+const DayCell = memo(function DayCell({ timestamp, isChosen, isBusy, onSelect }) {
+  const day = new Date(timestamp);
   const Circle = isChosen ? WarmFill : View;
   const ownTone = isToday(day) ? 'gold' : 'text';
   return (
@@ -27,7 +31,7 @@ function DayCell({ day, isChosen, isBusy, onPress }) {
       role="radio"
       label={`${formatWholeDay(day)}${isBusy ? ', has interviews' : ''}`}
       aria-checked={isChosen}
-      onPress={onPress}
+      onPress={() => onSelect(day)}
       style={styles.cell}
     >
       <Circle style={[styles.circle, isToday(day) && !isChosen && styles.today]}>
@@ -43,22 +47,28 @@ function DayCell({ day, isChosen, isBusy, onPress }) {
       </Circle>
     </Touch>
   );
-}
+});
 
-/** The month around `day`, or with the `span` 'week' only its week. */
-export function DayPicker({ day, span, busyDays = [], onChange }) {
+/** The month around `value`, or with the `span` 'week' only its week. */
+export function DayPicker({ value, span, busyDays = [], onChange }) {
+  const [day, selectDay] = useOptimisticSelection(value, onChange);
   const { noun, add } = STEPS[span];
   const isChosen = (other) => isSameDay(other, day);
   const weeks = weeksOfMonth(day).filter((week) => span === 'month' || week.some(isChosen));
   return (
     <Block style={styles.picker}>
       <Row>
-        <IconButton icon={mdiChevronLeft} label={`Previous ${noun}`} onPress={() => onChange(add(day, -1))} />
+        <IconButton
+          icon={mdiChevronLeft}
+          label={`Previous ${noun}`}
+          onPress={() => selectDay(add(day, -1))}
+        />
         <Text variant="heading" aria-live="polite" center grow>
           {formatMonth(day)}
         </Text>
-        <IconButton icon={mdiChevronRight} label={`Next ${noun}`} onPress={() => onChange(add(day, 1))} />
+        <IconButton icon={mdiChevronRight} label={`Next ${noun}`} onPress={() => selectDay(add(day, 1))} />
       </Row>
+      <Announcement message={formatMonth(day)} />
       <View aria-hidden style={styles.week}>
         {WEEKDAY_LETTERS.map((letter, index) => (
           <Text key={index} variant="label" center grow>
@@ -73,10 +83,10 @@ export function DayPicker({ day, span, busyDays = [], onChange }) {
               cell ? (
                 <DayCell
                   key={column}
-                  day={cell}
+                  timestamp={cell.getTime()}
                   isChosen={isChosen(cell)}
                   isBusy={busyDays.includes(cell.getDate())}
-                  onPress={() => onChange(cell)}
+                  onSelect={selectDay}
                 />
               ) : (
                 <View key={column} style={styles.cell} />
@@ -86,7 +96,7 @@ export function DayPicker({ day, span, busyDays = [], onChange }) {
         ))}
       </View>
       {!weeks.flat().some((cell) => isToday(cell)) && (
-        <LinkButton label="Back to today" onPress={() => onChange(new Date())} />
+        <LinkButton label="Back to today" onPress={() => selectDay(new Date())} />
       )}
     </Block>
   );

@@ -1,4 +1,5 @@
 import { mdiPlus } from '@mdi/js';
+import { useCallback } from 'react';
 import { Block } from '../../components/Block';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -25,13 +26,14 @@ const VIEWS = [
 
 const zonesOf = (slots) => [...new Set(slots.map(({ startsAt }) => formatZone(startsAt)))].join(', then ');
 
-export function Calendar({ route, navigation }) {
+export function Calendar({ route }) {
   const day = dayFrom(route.params?.day);
   const view = route.params?.view === 'day' ? 'day' : 'month';
   const go = useGo();
   const slots = useCalendarDay(day);
   const busyDays = useBusyDays(day);
   const refetchAll = () => Promise.all([slots.refetch(), busyDays.refetch()]);
+  const selectDay = useCallback((chosen) => go.setParamsAfterPaint({ day: dayKey(chosen) }), [go]);
   const openSlot = ({ id }) => go.to('SlotEditor', { slotId: id });
   const schedule = (time) => go.to('SlotEditor', { day: dayKey(day), ...time });
   const scheduling = { label: 'Schedule interview', onPress: schedule };
@@ -61,10 +63,10 @@ export function Calendar({ route, navigation }) {
       }
     >
       <DayPicker
-        day={day}
+        value={day}
         span={view === 'day' ? 'week' : 'month'}
         busyDays={busyDays.data}
-        onChange={(chosen) => navigation.setParams({ day: dayKey(chosen) })}
+        onChange={selectDay}
       />
       {!slots.error && <ErrorNotice error={busyDays.error} onRetry={busyDays.refetch} />}
       <Section
@@ -74,7 +76,7 @@ export function Calendar({ route, navigation }) {
             label="View"
             options={VIEWS}
             value={view}
-            onChange={(chosen) => navigation.setParams({ view: chosen })}
+            onChange={(chosen) => go.setParamsAfterPaint({ view: chosen })}
           />
         }
       >

@@ -1,5 +1,5 @@
 import { mdiCalendarPlus, mdiTimerOutline } from '@mdi/js';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -9,7 +9,7 @@ import { textSize } from '../../styles/lettering';
 import { MoveStageFlow } from './MoveStageFlow';
 import { SendAssessmentFlow } from './SendAssessmentFlow';
 
-export const ApplicantActions = memo(function ApplicantActions({ applicant }) {
+export function ApplicantActions({ applicant }) {
   const go = useGo();
   const [flow, setFlow] = useState(null);
   const close = () => setFlow(null);
@@ -38,7 +38,7 @@ export const ApplicantActions = memo(function ApplicantActions({ applicant }) {
       {flow === 'send' && <SendAssessmentFlow applicant={applicant} onClose={close} />}
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   main: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(120) },

@@ -1,5 +1,4 @@
 import { mdiShieldAlert, mdiShieldCheck } from '@mdi/js';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Disc } from '../../components/Disc';
@@ -12,7 +11,7 @@ import { formatExperience } from '../../utils/experience';
 import { getInitials } from '../../utils/words';
 import { hasIdentityCheck } from './progress';
 
-export const ApplicantHeading = memo(function ApplicantHeading({ applicant }) {
+export function ApplicantHeading({ applicant }) {
   const identity = applicant.assessments.find(hasIdentityCheck)?.identity_check;
   return (
     <>
@@ -39,7 +38,7 @@ export const ApplicantHeading = memo(function ApplicantHeading({ applicant }) {
       </Row>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   words: { flex: 1 },

@@ -1,5 +1,5 @@
 import { mdiDotsVertical } from '@mdi/js';
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ReadStatus } from '../../components/ReadStatus';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -15,23 +15,23 @@ import { ResumeTab } from './ResumeTab';
 import { VideosTab } from './VideosTab';
 
 const TABS = [
-  { value: 'resume', label: 'Resume', Content: memo(ResumeTab) },
-  { value: 'videos', label: 'Videos', Content: memo(VideosTab) },
-  { value: 'results', label: 'Results', Content: memo(ResultsTab) },
-  { value: 'history', label: 'History', Content: memo(HistoryTab) },
+  { value: 'resume', label: 'Resume', Content: ResumeTab },
+  { value: 'videos', label: 'Videos', Content: VideosTab },
+  { value: 'results', label: 'Results', Content: ResultsTab },
+  { value: 'history', label: 'History', Content: HistoryTab },
 ];
 
-export function CandidateDetail({ route, navigation }) {
+export function CandidateDetail({ route }) {
   const go = useGo();
   const query = useApplicant(route.params.applicationId);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const applicant = query.data;
   const selectedTab = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
-  const { Content } = useDeferredValue(selectedTab);
+  const { Content } = selectedTab;
   const menu = applicant && { icon: mdiDotsVertical, label: 'More', onPress: () => setMenuOpen(true) };
 
-  function selectTab(tab) {
-    navigation.setParams({ tab });
+  async function selectTab(tab) {
+    await go.setParamsAfterPaint({ tab });
     query.refetch();
   }
 

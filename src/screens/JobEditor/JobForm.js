@@ -5,6 +5,7 @@ import { RestoredNotice } from '../../components/RestoredNotice';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { useToast } from '../../context/ToastContext';
+import { createFormDraft, createNewRecordDraft } from '../../domain/formDraft';
 import { BLANK_JOB, jobSchema } from '../../domain/jobForm';
 import { parseSalaryFields, formatSalaryFields } from '../../domain/salary';
 import { useKeptForm } from '../../hooks/useKeptForm';
@@ -34,6 +35,7 @@ export function JobForm({ header, job, draft, lastCurrency, onSaved }) {
     draft,
     () => valuesFor(job, lastCurrency),
     {
+      createDraft: job ? createFormDraft : createNewRecordDraft,
       validationSchema: jobSchema,
     },
   );

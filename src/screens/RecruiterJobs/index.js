@@ -16,7 +16,7 @@ const LISTS = {
   closed: { label: 'Closed', empty: 'Jobs that you close are kept here.' },
 };
 
-export function RecruiterJobs({ route, navigation }) {
+export function RecruiterJobs({ route }) {
   const status = Object.keys(LISTS).find((name) => name === route.params?.status) ?? 'open';
   const go = useGo();
   const query = usePostings(status);
@@ -42,7 +42,7 @@ export function RecruiterJobs({ route, navigation }) {
             label="Job status"
             options={options}
             value={status}
-            onChange={(chosen) => navigation.setParams({ status: chosen })}
+            onChange={(chosen) => go.setParamsAfterPaint({ status: chosen })}
           />
         }
         empty={{ message: LISTS[status].empty, action: postJob }}

@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice';
 import { RestoredNotice } from '../../components/RestoredNotice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { createFormDraft, createNewRecordDraft } from '../../domain/formDraft';
 import { blankSlot, durationField, slotSchema } from '../../domain/slotForm';
 import { formatSlotHours } from '../../domain/slots';
 import { useClashes, useSaveSlot } from '../../hooks/useCalendar';
@@ -44,6 +45,7 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
       ? { ...slot, durationMin: String(slot.durationMin) }
       : { id: randomUUID(), ...blankSlot(when), ...applicant };
   const { form, isRestored, startOver, saveAndDiscardDraft } = useKeptForm(draft, makeValues, {
+    createDraft: slot ? createFormDraft : createNewRecordDraft,
     validationSchema: slotSchema,
     onSubmit: save,
   });
