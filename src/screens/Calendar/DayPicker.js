@@ -53,8 +53,8 @@ const DayCell = memo(function DayCell({ timestamp, isChosen, isBusy, onSelect })
 export function DayPicker({ value, span, busyDays = [], onChange }) {
   const [day, selectDay] = useOptimisticSelection(value, onChange);
   const { noun, add } = STEPS[span];
-  const isChosen = (other) => isSameDay(other, day);
-  const weeks = weeksOfMonth(day).filter((week) => span === 'month' || week.some(isChosen));
+  // The grid follows `value`, so that the heading responds before another month is rendered.
+  const weeks = weeksOfMonth(value).filter((week) => span === 'month' || week.some((cell) => isSameDay(cell, value)));
   return (
     <Block style={styles.picker}>
       <Row>
@@ -84,7 +84,7 @@ export function DayPicker({ value, span, busyDays = [], onChange }) {
                 <DayCell
                   key={column}
                   timestamp={cell.getTime()}
-                  isChosen={isChosen(cell)}
+                  isChosen={isSameDay(cell, day)}
                   isBusy={busyDays.includes(cell.getDate())}
                   onSelect={selectDay}
                 />

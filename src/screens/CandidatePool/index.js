@@ -48,7 +48,7 @@ export function CandidatePool() {
         placeholder="Name or skill"
         maxLength={MAX_SEARCH_CHARS}
         value={view.typed}
-        onChange={(search) => view.filter({ search })}
+        onChange={view.search}
       />
       <PoolFilters filters={view.filters} jobs={jobs} onChange={view.filter} />
       {firstPage?.length !== 0 && (

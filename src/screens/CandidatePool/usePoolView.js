@@ -1,24 +1,28 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { filtersFromParams, paramsFromFilters } from '../../domain/poolFilters';
+import { useGo } from '../../hooks/useGo';
 
 /** What the pool shows. It is kept in the route, so that Back, a reload and the dashboard's figures all restore it. */
 export function usePoolView() {
   const navigation = useNavigation();
+  const go = useGo();
   const { params = {} } = useRoute();
   const filters = filtersFromParams(params);
   const wantsRanking = Boolean(filters.jobId) && params.order === 'fit';
 
-  function show(changes, byFit) {
+  function createParams(changes, byFit) {
     const next = paramsFromFilters({ ...filters, ...changes });
-    navigation.setParams({ ...next, order: byFit && next.jobId ? 'fit' : undefined });
+    return { ...next, order: byFit && next.jobId ? 'fit' : undefined };
   }
   return {
     filters,
     typed: params.search ?? '',
     wantsRanking,
-    filter: (changes) => show(changes, wantsRanking),
-    rankFor: (jobId) => show({ jobId }, true),
-    showNewest: () => show({}, false),
+    // Synchronous, because the search field is controlled by `typed`.
+    search: (search) => navigation.setParams(createParams({ search }, wantsRanking)),
+    filter: (changes) => go.setParamsAfterPaint(createParams(changes, wantsRanking)),
+    rankFor: (jobId) => navigation.setParams(createParams({ jobId }, true)),
+    showNewest: () => go.setParamsAfterPaint(createParams({}, false)),
     clear: () => navigation.replaceParams({}),
   };
 }
