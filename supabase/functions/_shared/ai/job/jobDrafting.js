@@ -65,7 +65,7 @@ const points = list(text(240), 0, 12);
 /** AI Draft. Pay, place and education come from the key points by rule under either engine. */
 export const jobDrafting = {
   name: 'job-drafting',
-  version: 1,
+  version: 2,
   builtIn,
   model: {
     instructions: [

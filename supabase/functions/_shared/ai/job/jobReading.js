@@ -61,7 +61,7 @@ function checkedPay(pay, source) {
 /** Upload JD. Under either engine the description is the document's own words. */
 export const jobReading = {
   name: 'job-reading',
-  version: 1,
+  version: 2,
   builtIn,
   model: {
     instructions: [

@@ -9,6 +9,7 @@ import { isRemote, findLocation } from './workplace.js';
 
 export const ONLY_PREFERRED =
   /\b(preferred|desirable|desired|a plus|an? (asset|advantage|bonus)|advantageous|nice[- ]to[- ]have)\b/i;
+const PREFERENCE_PHRASE = /\b(preferably|ideally)\b.*/i;
 const OTHER_PEOPLE =
   /(?<!\S)\S+( school)? (students?|programs?|programmes?|teachers?|pupils|holders|researchers|scientists)\b|, Ph\.?D\.?(?=[,)]|$)/gi;
 const SKILLS_LABEL = /^((key|required|technical|core) )?(skills( required)?|tech stack|technologies|tools)$/i;
@@ -27,7 +28,7 @@ function educationIn(lines) {
   return (
     clauses
       .filter((clause) => clause && !ONLY_PREFERRED.test(clause))
-      .flatMap((clause) => findEducationLevels(clause))[0] ?? null
+      .flatMap((clause) => findEducationLevels(clause.replace(PREFERENCE_PHRASE, '')))[0] ?? null
   );
 }
 

@@ -59,7 +59,13 @@ test.each([
   ['Work from home on Fridays', false],
   ['Work from anywhere for up to 4 weeks a year', false],
   ['Work from home, Monday to Friday', true],
+  ['This post is home-based.', true],
+  ['We provide home-based care.', false],
 ])('%j is remote: %s', (line, remote) => expect(read('Surveyor', line).remote).toBe(remote));
+
+test('a hybrid job that mentions remote work is not remote', () => {
+  expect(read('Surveyor', 'This is a hybrid role.', 'We lend a laptop for remote work.').remote).toBe(false);
+});
 
 test.each([
   ['Master’s degree preferred; bachelor’s degree required', 'bachelor'],
@@ -69,6 +75,8 @@ test.each([
   ['No degree required', null],
   ['A bachelor’s degree is not required', null],
   ['ADN required, BSN preferred', 'diploma'],
+  ['Ideally you hold a master’s degree', null],
+  ['A bachelor’s degree, preferably in botany', 'bachelor'],
   ['BCom Accounting', 'bachelor'],
   ['NVQ Level 3', 'diploma'],
 ])('%j asks for %s', (line, level) => expect(read('Botanist', line).educationLevel).toBe(level));

@@ -13,10 +13,12 @@ const BASED_IN = new RegExp(
 const WAY_OF_WORKING =
   /\([^)]{0,80}\)|\b(fully |100% )?(remote|hybrid|on-?site|in[- ](office|person))\b( working)?/gi;
 const REMOTE =
-  /\b(fully|100%|entirely) remote|\bremote[- ](first|friendly|role|position|job|opportunity|work(ing)?|ok|eligible|within|in|from)\b|\b(work(ing)?|performed|done) (remotely|from (home|anywhere))|\b(is|be|or) remote\b(?! [a-z]+(s|ing)\b)|\bhome[- ]based\b|(^|[:(|,/·\t–-] ?)remote\s*($|[:)|,./·(\t–-])/i;
+  /\b(fully|100%|entirely) remote|\bremote[- ](first|friendly|role|position|job|opportunity|work(ing)?|ok|eligible|within|in|from)\b|\b(work(ing)?|performed|done) (remotely|from (home|anywhere))|\b(is|be|or) remote\b(?! [a-z]+(s|ing)\b)|\bhome[- ]based\b(?! (care|program|service|support|therapy|learning|business))|(^|[:(|,/·\t–-] ?)remote\s*($|[:)|,./·(\t–-])/i;
 const NOT_FULLY = /\b(no|not|cannot|isn['’]t|hybrid|occasional(ly)?|partial(ly)?|partly|some|days?)\b/i;
 const TIME_LIMIT =
   /\b((mon|tues|wednes|thurs|fri)days|(on|every) \w{3,6}day(?! ?(to|through|[-–]))|(once|twice) a (week|month)|up to \S+ (weeks?|months?)|(weeks?|months?) (a|per|each|every|of the) year)\b/i;
+const FULLY_REMOTE = /(fully|100%) remote/i;
+const HYBRID_JOB = /(?<!\bor )\bhybrid (work(ing)?|role|position|schedule)\b/i;
 const PLACE_OF_FOUNDING = /\b(founded|established|started|launched) (in \d{4} )?in $/i;
 
 const REMOTE_LABEL =
@@ -28,8 +30,9 @@ const BESIDE_WAY_OF_WORKING = new RegExp(
 
 export const mentionsRemoteWork = (text) => REMOTE.test(text);
 
-function offersRemoteWork(sentence) {
-  if (/(fully|100%) remote/i.test(sentence)) return !/\bnot\b/i.test(sentence);
+function offersRemoteWork(sentence, isHybrid) {
+  if (FULLY_REMOTE.test(sentence)) return !/\bnot\b/i.test(sentence);
+  if (isHybrid) return false;
   return mentionsRemoteWork(sentence) && !NOT_FULLY.test(sentence) && !TIME_LIMIT.test(sentence);
 }
 
@@ -38,7 +41,9 @@ export function isRemote(lines) {
     /^(yes|no|(fully )?remote|hybrid|on-?site)$/i.test(value),
   );
   if (answer) return /yes|remote/i.test(answer);
-  return lines.some(({ text }) => text.split(/[.;] /).some(offersRemoteWork));
+  const sentences = lines.flatMap(({ text }) => text.split(/[.;] /));
+  const isHybrid = sentences.some((sentence) => HYBRID_JOB.test(sentence));
+  return sentences.some((sentence) => offersRemoteWork(sentence, isHybrid));
 }
 
 /** Returns a city that fills a line or a cell, as in "Berlin · Full-time", or undefined. */

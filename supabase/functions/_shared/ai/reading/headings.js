@@ -18,7 +18,7 @@ const MAIN = {
   ),
   education: whole(
     `${QUALIFIER}education(al)?(background|history|details|qualifications?|(and)?(training|certifications?|qualifications|credentials|honou?rs))?`,
-    'academic(background|history|qualifications?)|academics',
+    '(academic|scholastic)(s|background|history|qualifications?|record|profile|details|credentials)',
     '(aus|schul)?bildung|studium|opleiding(en)?|formations?|formac(ion|ao)(academica)?|educacion|istruzione',
   ),
   skills: whole(
@@ -35,7 +35,7 @@ const MAIN = {
     'zertifi(kate|zierungen)|certificaciones',
   ),
   contact: whole(
-    'contacts?(me|details|info|information)?|personal(details|info|information|data)',
+    'contacts?(me|details|info|information)?|personal(details?|info|information|data|dossier|particulars)',
     'kontakt(daten|informationen)?|personliche(daten|angaben)|datos personales|contacto|coordonnees',
   ),
 };

@@ -20,12 +20,14 @@ const MONTHS = MONTH_NAMES.map((names) => new RegExp(`\\b(?:${names})(?![a-z])`)
 const MONTH = `(?:${[...MONTH_NAMES, ...Object.keys(SEASON_MONTHS)].join('|')})\\.?`;
 const YEAR = '(?:19[5-9]\\d|20\\d\\d)';
 const MONTH_NUMBER = '(?:1[0-2]|0?[1-9])';
-const DATE = `(?:(?:\\d{1,2}(?:st|nd|rd|th)? )?${MONTH}(?: \\d{1,2},)?(?:[ ,/-]*(?:de )?${YEAR}| ?['’ -]\\d\\d)|\\d{1,2}[./]\\d{1,2}[./]${YEAR}|${MONTH_NUMBER} ?[./-] ?${YEAR}|${MONTH_NUMBER}/\\d\\d|${YEAR}[./-](?:1[0-2]|0[1-9])(?:-\\d\\d)?|${YEAR})(?!\\d)`;
+const DATE = `(?:(?:\\d{1,2}(?:st|nd|rd|th)?(?: | ?-))?${MONTH}(?: \\d{1,2},)?(?:[ ,/-]*(?:de )?${YEAR}| ?['’ -]\\d\\d)|\\d{1,2}[./]\\d{1,2}[./]${YEAR}|${MONTH_NUMBER} ?[./-] ?${YEAR}|${MONTH_NUMBER}/\\d\\d|${YEAR}[./-](?:1[0-2]|0[1-9])(?:-\\d\\d)?|${YEAR})(?!\\d)`;
 const ONGOING =
   "present|currently|current|now|today|date|ongoing|onwards?|heute|aktuell|présent|aujourd['’]hui|actualidad|presente|heden";
-const UNTIL = '\\s*(?:[-–—~→]+|to|until|till|through|bis|à|a)\\s*(?:(?:till|to) )?';
+const UNTIL = '\\s*(?:[-–—~→]+|\\.{2,}|to|until|till|through|bis|à|a)\\s*(?:(?:till|to) )?';
+// Only a space separates the ends of "2020 present" and "May 2020 June 2021".
+const SPACE_SEPARATOR = `\\s+(?=${ONGOING})|(?<=${MONTH} ${YEAR}) (?=${MONTH} ${YEAR})`;
 const RANGE = new RegExp(
-  `(?<![\\p{L}\\d$£€])(?:(?<from>${DATE}|${MONTH})(?:${UNTIL}|\\s+(?=${ONGOING}))(?<to>${DATE}|${ONGOING}|\\d\\d)|(?:since|seit|depuis|desde) (?<since>${DATE})|(?<open>${DATE}) ?[-–—](?= ?(?:$|[\t)|])))(?![\\p{L}\\d%])`,
+  `(?<![\\p{L}\\d$£€])(?:(?<from>${DATE}|${MONTH})(?:${UNTIL}|${SPACE_SEPARATOR})(?<to>${DATE}|${ONGOING}|\\d\\d)|(?:since|seit|depuis|desde) (?<since>${DATE})|(?<open>${DATE}) ?[-–—](?= ?(?:$|[\t)|])))(?![\\p{L}\\d%])`,
   'iu',
 );
 const SINGLE = new RegExp(`(?<![\\p{L}\\d$£€])${DATE}(?![\\p{L}%+])`, 'iu');

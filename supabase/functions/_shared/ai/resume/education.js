@@ -2,16 +2,23 @@ import { byLevel, findEducationLevels } from '../degrees.js';
 
 const MAX_DETAIL_LINES = 2;
 const YEAR = /\b(?:19|20)\d\d\b/g;
+const PENDING = /\b(expected|anticipated|candidate)\b/i;
 const UNFINISHED =
-  /\b(expected|anticipated|in progress|candidate|incomplete|not completed|pursuing|coursework towards?)\b/i;
+  /\b(in[- ](progress|view)|incomplete|not completed|pursuing|ongoing|coursework towards?)\b|[\t(]running(?=[\t)]|$)/i;
+// "C.B.S.E" contains "B.S" but is not that degree. "B.S.E.E" starts with it, and is.
+const DOTTED_ACRONYM = /(?<![\w.])(?![BM]\.[AS])(?:[A-Z]\.){2,}[A-Z]\b/g;
+const SPLIT_DEGREE = /\b([BM])(?:-|\.? )(Tech|Sc|Com|Eng)\b/gi;
 const STATUS_LINE = /^\W*(graduation:? )?(expected|anticipated|in progress|incomplete|not completed)\b/i;
 
 const hasYear = (text) => text.search(YEAR) >= 0;
 
+const normalizeAbbreviations = (text) =>
+  text.replace(DOTTED_ACRONYM, (acronym) => acronym.replaceAll('.', '')).replace(SPLIT_DEGREE, '$1.$2');
+
 function isUnfinished(text, now) {
   const lastYear = Math.max(...(text.match(YEAR) ?? []));
   const hasEnded = lastYear > 0 && (lastYear + 1) * 12 <= now;
-  return lastYear * 12 > now || (UNFINISHED.test(text) && !hasEnded);
+  return lastYear * 12 > now || UNFINISHED.test(text) || (PENDING.test(text) && !hasEnded);
 }
 
 /** Returns the texts of the leading `rows` that can describe an adjacent qualification. */
@@ -40,7 +47,10 @@ export function findHighestEducation(lines, roles, now) {
   const isAboutRole = (line) => captions.has(line) || (line.isBullet && line.section === 'experience');
   const rows = lines
     .filter((line) => (hasHeading ? line.section === 'education' : !isAboutRole(line)))
-    .map((line) => ({ ...line, levels: findEducationLevels(line.text, hasHeading || undefined) }));
+    .map((line) => ({
+      ...line,
+      levels: findEducationLevels(normalizeAbbreviations(line.text), hasHeading || undefined),
+    }));
   const leadCount = hasHeading
     ? Math.min(
         rows.findIndex(({ levels }) => levels.length),

@@ -58,7 +58,7 @@ function checkedRewrites({ rewrites }, draft, input) {
 /** The rubric gives the score under either engine. A model adds rewrites of the weakest lines. */
 export const resumeFeedback = {
   name: 'resume-feedback',
-  version: 1,
+  version: 2,
   builtIn,
   model: {
     instructions: [

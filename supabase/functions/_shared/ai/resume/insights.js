@@ -125,7 +125,7 @@ function builtIn(input) {
 
 export const resumeInsights = {
   name: 'resume-insights',
-  version: 1,
+  version: 2,
   builtIn,
   model: {
     instructions: [

@@ -29,11 +29,13 @@ const within = (lines, ...sections) => lines.filter(({ section }) => sections.in
 function yearsOfWork(roles, lines) {
   const spans = mergedSpans(roles.flatMap(({ dates }) => dates ?? []));
   const months = spans.reduce((sum, { start, end }) => sum + end - start, 0);
-  if (months) return Math.min(Math.round(months / 1.2) / 10, MOST_YEARS);
+  const datedYears = months ? Math.min(Math.round(months / 1.2) / 10, MOST_YEARS) : null;
+  // A lone date spans one month, which is not the duration of its role.
+  if (roles.some(({ dates }) => dates && dates.end - dates.start > 1)) return datedYears;
   const stated = STATED_YEARS.exec(
     textOf(within(lines, 'header', 'summary', 'experience')),
   )?.[1].toLowerCase();
-  return stated ? Math.min(COUNT_WORDS.indexOf(stated) + 1 || Number(stated), MOST_YEARS) : null;
+  return stated ? Math.min(COUNT_WORDS.indexOf(stated) + 1 || Number(stated), MOST_YEARS) : datedYears;
 }
 
 function headlineOf(lines, roles) {

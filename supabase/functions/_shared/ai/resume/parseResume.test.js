@@ -15,6 +15,9 @@ test.each([
   '01.01.2020 - 31.12.2021',
   'Jan ’20 — Dec ’21',
   'Januar 2020 bis Dezember 2021',
+  '06-Jan-2020 – 17-Dec-2021',
+  'Jan 2020....Dec 2021',
+  'Jan 2020 Dec 2021',
   '2020-2022',
   '2020–22',
   'July 2024 - Present',
@@ -50,6 +53,24 @@ test('years count overlapping jobs once, and leave out study and breaks', () => 
   expect(resume.experienceYears).toBe(5);
 });
 
+test('stated years are used when roles have only lone dates', () => {
+  const resume = withHeader('Summary', 'I have 7 years of experience.', 'Experience', 'Cook, Inn, 2019');
+  expect(resume.experienceYears).toBe(7);
+});
+
+test.each([
+  ['Scholastic record', 'education'],
+  ['Personal dossier', 'contact'],
+])('"%s" heads the %s section', (heading, section) => {
+  expect(parse([...resumeLines({ degree: null }), heading, 'Leeds']).sections).toContain(section);
+});
+
+test('a surname that wraps onto a second line is removed', () => {
+  const [givenNames, ...rest] = asRead(resumeLines({ name: 'Ada Mary' }));
+  const { lines } = parseResume({ lines: [givenNames, { ...givenNames, text: 'Byron' }, ...rest], today });
+  expect(lines.map(({ text }) => text)).not.toContain('Byron');
+});
+
 test.each([
   ['M.S. in Biology', 'master'],
   ['Quincy High School, Quincy, MA', 'secondary'],
@@ -59,6 +80,10 @@ test.each([
   ['Wentworth Institute of Technology, MA', null],
   ['Associate of Applied Science', 'diploma'],
   ['PhD in Physics (expected 2028)', null],
+  ['BSc Physics, 2018 (not completed)', null],
+  ['BA History\t2024\tRunning', null],
+  ['High school, C.B.S.E', 'secondary'],
+  ['B-Tech in Textiles', 'bachelor'],
   ['Certified Scrum Master, MS Office', null],
 ])('"%s" is the level %s', (line, level) => {
   expect(factsOf(withHeader('Skills', 'SQL', 'Education', line)).educationLevel).toBe(level);

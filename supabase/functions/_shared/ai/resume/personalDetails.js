@@ -38,8 +38,11 @@ function nameLinesIn(lines) {
   const largest = Math.max(...candidates.map(({ size }) => size));
   const [first, second] = candidates.filter(({ size }) => size === largest);
   if (!first) return { name: '', nameLines: [] };
-  const nameLines =
-    second && [first, second].every(({ text }) => !/\s/.test(text)) ? [first, second] : [first];
+  const isOneWord = ({ text }) => !/\s/.test(text);
+  const hasExclusiveSize = lines.filter(({ size }) => size === largest).length === 2;
+  const isWrapped =
+    second && isOneWord(second) && (isOneWord(first) || (hasExclusiveSize && !namesAJob(second.text)));
+  const nameLines = isWrapped ? [first, second] : [first];
   return { name: nameLines.map(firstCell).join(' ').split(',')[0], nameLines };
 }
 

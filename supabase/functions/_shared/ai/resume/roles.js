@@ -11,9 +11,10 @@ const LONGEST_PART_WORDS = 9;
 const LONGEST_PART_CHARS = 80;
 const PART_BREAK = /[\t|·•()]|\s[-–—/@]\s|\s(?:at|bei|chez)\s|[,:](?! (?:Inc|LLC|Ltd)\b)\s/;
 const NOT_AN_EMPLOYER =
-  /^(remote|hybrid|on-?site|(full|part)[- ]time|contract|permanent|internship|current|present|company( name)?|employer|organi[sz]ation|client|position( held)?|designation|role|(job )?title|dates?|duration|period|tenure|location)$|^\d+ .*\b(hours?|years?|yrs?|months?|mos?)\b|\b(19|20)(\d\d|XX)\b|^\P{L}*$/iu;
+  /^(remote|hybrid|on-?site|(full|part)[- ]time|contract|permanent|internship|current|present|company( name)?|employer|organi[sz]ation|client|position( held)?|designation|role|(job )?title|dates?|duration|period|tenure|experience|location)$|^\d+ .*\b(hours?|years?|yrs?|months?|mos?)\b|\b(19|20)(\d\d|XX)\b|^\P{L}*$/iu;
 const ORGANISATION =
   /\b(inc|llc|llp|ltd|limited|plc|gmbh|corp|corporation|co|company|hospital|clinic|trust|university|college|school|institute|bank|house|hotel|council)\b/i;
+const SENTENCE_END = /(?<!\b(inc|ltd|corp|co))\.$/i;
 const DEPARTMENT = /\b(team|department|division|unit|ward|projects?|achievements|responsibilities|duties)$/i;
 const STUDY = /\b(bachelor|master of|master['’]s|b\.?sc?|m\.?sc?|ph\.?d|diploma|degree)\b/i;
 
@@ -26,7 +27,8 @@ export function isCaption(line) {
   const smallWords = smallWordsIn(text);
   const opensWithTitle =
     namesAJob(text.split(/[,\t]| (?:an?|the|with|for) /)[0]) && !/^\S+ (an?|the) /.test(text);
-  const isAccount = (text.endsWith('.') || opensWithAVerb(text)) && smallWords > (opensWithTitle ? 2 : 0);
+  const isAccount =
+    (SENTENCE_END.test(text) || opensWithAVerb(text)) && smallWords > (opensWithTitle ? 2 : 0);
   return !isListItem(line) && !isAccount && smallWords <= 5;
 }
 
@@ -106,7 +108,8 @@ function datesOf(line, now) {
   const range = findDateRange(line.text, now);
   if (!range) return null;
   const lead = line.text.slice(0, line.text.indexOf(range.text));
-  return !lead || (namesAJob(lead) && isCaption({ text: lead })) ? range : null;
+  const isEmployerCell = lead.endsWith('\t') && ORGANISATION.test(lead);
+  return !lead || ((namesAJob(lead) || isEmployerCell) && isCaption({ text: lead })) ? range : null;
 }
 
 /** An employer with dates of its own heads the roles held there, and is not a role itself. */

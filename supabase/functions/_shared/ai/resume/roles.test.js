@@ -21,8 +21,17 @@ test.each([
   [['Engineer, Acme\t2020 - 2022', 'Payments Team'], 'Acme'],
   [['Engineer, Acme\t2020 - 2022', 'React, Python, SQL'], 'Acme'],
   [['Organisation: Rao & Co', 'Designation: Accountant', 'Period: 2020 - 2022'], 'Rao & Co'],
+  [['Experience: 2020 - 2022', 'Company: Rao & Co', 'Designation: Accountant'], 'Rao & Co'],
 ])('the employer in %j is %s', (captions, employer) => {
   expect(parseExperience(captions).roles).toMatchObject([{ employer }]);
+});
+
+test('a bulleted employer with dates in the next cell dates a role', () => {
+  expect(parseExperience(['• Oak Homes Ltd\t2020 - 2022', 'Site Engineer']).experienceYears).toBe(2);
+});
+
+test('the period in "Ltd." does not make a caption a sentence', () => {
+  expect(parseExperience(['Period: 2020 - 2022 Company name: Oak Ltd.']).experienceYears).toBe(2);
 });
 
 test('an indented line without a bullet character is a statement', () => {
