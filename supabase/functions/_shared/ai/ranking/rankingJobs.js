@@ -6,7 +6,7 @@ import { fitScore } from './fitScore.js';
 import { needsOf } from './jobNeeds.js';
 
 /** Raise it when the rules or the prompt change: every stored score is then made again. */
-export const RANKING_VERSION = 1;
+export const RANKING_VERSION = 2;
 
 // A model corrects the rules and does not replace them, which also bounds what a resume could talk it into.
 const MAX_ADJUSTMENT = 15;

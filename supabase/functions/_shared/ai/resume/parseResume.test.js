@@ -187,3 +187,18 @@ test('assigning a clinical score is not an instruction to a screener', () => {
   const line = 'Assign a Braden score to each patient';
   expect(withHeader('Experience', 'Nurse, York Hospital, 2019 - 2021', `• ${line}`).text).toContain(line);
 });
+
+test.each(['Staff Nurse', 'CURRICULUM - VITAE'])('a name below a larger "%s" is removed', (title) => {
+  const [titleLine, nameLine, ...otherLines] = asRead([
+    title,
+    'Ada Byron',
+    'ada@example.test',
+    'Summary',
+    'Ada Byron gives wound care on a busy ward.',
+    'Experience',
+    'Nurse, York Hospital, 2019 - 2021',
+  ]);
+  const lines = [{ ...titleLine, size: 30 }, { ...nameLine, size: 20 }, ...otherLines];
+
+  expect(parseResume({ lines, today }).text).not.toContain('Byron');
+});

@@ -13,7 +13,7 @@ const PERSONAL_FACT =
 // Not "pupils aged 11 to 16".
 const AGE = /\baged?:?\s\d\d\b(?! ?(?:[-–+]|to\b|and\b))|\b\d\d[ -]years?[ -]old\b/gi;
 const NAME_SHAPED = /^\p{L}[\p{L}\p{M}.'’ -]*(,[\p{L}., -]{2,20})?$/u;
-const DOCUMENT_TITLE = /^(curriculum vitae|cv|r[eé]sum[eé]|lebenslauf)$/i;
+const DOCUMENT_TITLE = /^(curriculum\W*vitae|bio.?data|cv|r[eé]sum[eé]|lebenslauf)$/i;
 const PROFILE_SITE = /^Git(Hub|Lab)$/;
 const PRIVATE_SECTIONS = new Set(['contact', 'interests']);
 const LONGEST_NAME_WORDS = 6;
@@ -26,20 +26,35 @@ export const hasPhone = (text) => (text.match(DIGIT_RUN) ?? []).some(isPhone);
 
 const firstCell = ({ text }) => text.split(/\t| [|·•–—-] /)[0];
 
+/** The largest font size among `candidates`, unless that is a job title and the e-mail address names another. */
+function getNameSize(candidates, lines) {
+  const largestSize = Math.max(...candidates.map(({ size }) => size));
+  const isJobTitle = (line) => namesAJob(firstCell(line));
+  if (!candidates.filter(({ size }) => size === largestSize).every(isJobTitle)) return largestSize;
+  const [email = ''] = lines.flatMap(({ text }) => text.match(EMAIL) ?? []);
+  const [localPart] = email.toLowerCase().split('@');
+  const isInEmail = (line) =>
+    firstCell(line)
+      .toLowerCase()
+      .match(/\p{L}{3,}/gu)
+      ?.some((word) => localPart.includes(word));
+  return candidates.find((line) => !isJobTitle(line) && isInEmail(line))?.size ?? largestSize;
+}
+
 /** The person's name: the largest name-shaped text at the top, which a designer may have set on two lines. */
 function nameLinesIn(lines) {
   const candidates = lines.filter(
     (line) =>
       line.section === 'header' &&
       NAME_SHAPED.test(firstCell(line)) &&
-      !DOCUMENT_TITLE.test(firstCell(line)) &&
+      ![line.text, firstCell(line)].some((text) => DOCUMENT_TITLE.test(text)) &&
       wordsOf(firstCell(line)).length <= LONGEST_NAME_WORDS,
   );
-  const largest = Math.max(...candidates.map(({ size }) => size));
-  const [first, second] = candidates.filter(({ size }) => size === largest);
+  const nameSize = getNameSize(candidates, lines);
+  const [first, second] = candidates.filter(({ size }) => size === nameSize);
   if (!first) return { name: '', nameLines: [] };
   const isOneWord = ({ text }) => !/\s/.test(text);
-  const hasExclusiveSize = lines.filter(({ size }) => size === largest).length === 2;
+  const hasExclusiveSize = lines.filter(({ size }) => size === nameSize).length === 2;
   const isWrapped =
     second && isOneWord(second) && (isOneWord(first) || (hasExclusiveSize && !namesAJob(second.text)));
   const nameLines = isWrapped ? [first, second] : [first];
