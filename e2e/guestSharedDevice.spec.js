@@ -4,6 +4,7 @@ import {
   answerBox,
   attemptsAt,
   fillEntry,
+  GUEST_CALLS,
   pressStart,
   sitAssessment,
   submitAnswers,
@@ -55,4 +56,29 @@ test('the e-mail check has an exit to the app when it is the only screen', async
   await button(page, 'Back').click();
 
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('exiting to the app while offline leaves a way back to the attempt', async ({ page, pageErrors }) => {
+  const { assessment } = await sitAssessment(page);
+  await page.goto(`/a/${assessment.token}`);
+  await expect(shown(page, 'Is this you again?')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Reload')).toBeVisible();
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('AsyncRequireError')]);
+
+  await button(page, 'Back').click();
+
+  await expect(shown(page, 'Is this you again?')).toBeVisible();
+});
+
+test('fault 27: "Someone else" is disabled while Continue is in flight', async ({ page }) => {
+  const { assessment } = await sitAssessment(page, {}, { email: 'mei@example.test' });
+  await page.goto(`/a/${assessment.token}`);
+  await field(page, 'E-mail').fill('mei@example.test');
+  await page.route(GUEST_CALLS, () => {});
+
+  await button(page, 'Continue').click();
+
+  await expect(button(page, 'Someone else')).toBeDisabled();
 });

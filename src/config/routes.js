@@ -63,3 +63,16 @@ export const tabScreens = {
 };
 
 export const allTabs = Object.entries({ ...tabScreens.candidate, ...tabScreens.recruiter });
+
+/** The tab screen that Back opens from a screen with no history, as after a reload. The default is the first tab. */
+export const parentScreens = {
+  JobDetail: 'JobSearch',
+  ApplicationTimeline: 'Applications',
+  ProfileEditor: 'ProfileResume',
+  CandidateDetail: 'CandidatePool',
+  AssessmentInvites: 'Assessments',
+  AssessmentPreview: 'Assessments',
+  AssessmentWizard: 'Assessments',
+  AttemptDetail: 'Assessments',
+  SlotEditor: 'Calendar',
+};

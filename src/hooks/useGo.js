@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { allTabs } from '../config/routes';
+import { allTabs, parentScreens } from '../config/routes';
 
 const waitForPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
@@ -35,15 +35,14 @@ function createNavigationActions(navigation) {
     },
     /** From a guest screen to Welcome, or to the signed-in user's last screen. */
     home: () => navigation.popTo('Account'),
-    // After a reload the stack has one route, so it is replaced by the stack's initial screen.
+    /** Like `home`, but keeps the guest screen beneath, because the app's code may fail to download. */
+    openApp: () => navigation.navigate('Account', undefined, { pop: true }),
     back() {
-      const { index, routeNames } = navigation.getState();
-      return index > 0 ? navigation.goBack() : navigation.replace(routeNames[0]);
-    },
-    /** Goes back, or to `tabScreen` if the stack has no previous route. */
-    backOrTo(tabScreen) {
-      if (navigation.getState().index > 0) navigation.goBack();
-      else navigateInTabs(navigation, tabScreen);
+      const { index, routes, routeNames } = navigation.getState();
+      const parentScreen = parentScreens[routes[index].name];
+      if (index > 0) navigation.goBack();
+      else if (parentScreen) navigateInTabs(navigation, parentScreen);
+      else navigation.replace(routeNames[0]);
     },
   };
 }

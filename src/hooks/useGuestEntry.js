@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { watchConnection } from '../lib/connection';
 import { continueAttempt, earlierAttempts, startAttempt } from '../services/entering';
 import { openLink } from '../services/guest';
-import { standUp } from '../services/seats';
+import { sitDown, standUp } from '../services/seats';
 
 /** What a link is for, the `earlier` seats that this device has on it, and the two ways in. */
 export function useGuestEntry(token) {
+  const navigation = useNavigation();
   const [{ link, error }, setRead] = useState({});
   const [earlier, setEarlier] = useState();
 
@@ -28,12 +30,15 @@ export function useGuestEntry(token) {
     [isUnreached, read],
   );
 
+  // A slow request can finish after its guest has left and handed the device on.
+  const activateSeatIfFocused = (seat) => navigation.isFocused() && sitDown(seat);
+
   return {
     link,
     error,
     earlier,
-    start: (details) => startAttempt(token, details),
-    carryOn: (seat) => continueAttempt(token, seat),
+    start: (details) => startAttempt(token, details).then(activateSeatIfFocused),
+    carryOn: (seat) => continueAttempt(token, seat).then(activateSeatIfFocused),
     reload() {
       setRead({});
       read();

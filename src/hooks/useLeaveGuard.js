@@ -18,7 +18,11 @@ export function useLeaveGuard(isEnabled) {
   return {
     question: blockedAction && {
       onConfirm: () => navigation.dispatch(blockedAction),
-      onClose: () => setBlockedAction(null),
+      onClose() {
+        setBlockedAction(null);
+        // A state change rewrites the URL, which a blocked browser Back leaves wrong after a reload.
+        navigation.setParams({});
+      },
     },
     release: () => (isReleased.current = true),
   };

@@ -141,6 +141,16 @@ export function createOutbox({
       return write;
     },
 
+    /** Drops an entry that another tab has removed from the shared store. */
+    async dropIfRemovedFromStore(id) {
+      await writes.get(id);
+      const isRemoved = await store.read(prefix + id).then(
+        (stored) => stored === null,
+        () => false,
+      );
+      if (isRemoved && entries.get(id)?.isStored) forget(id);
+    },
+
     /** Gives a refused entry another try. */
     retry(id) {
       amend(

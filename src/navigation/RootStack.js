@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { lazy, Suspense } from 'react';
 import { Splash } from '../components/Splash';
+import { CrashBoundary } from '../layouts/CrashBoundary';
 import { createStackNavigator } from '../lib/navigators/stack';
 import { AssessmentRunner } from '../screens/AssessmentRunner';
 import { GuestEntry } from '../screens/GuestEntry';
@@ -12,10 +13,12 @@ const Stack = createStackNavigator();
 // The one lazy boundary: a guest downloads nothing behind it.
 const AccountArea = lazy(() => import('./AccountArea'));
 
-const Account = () => (
-  <Suspense fallback={<Splash />}>
-    <AccountArea />
-  </Suspense>
+const Account = ({ navigation }) => (
+  <CrashBoundary onBack={navigation.getState().routes[0].name === 'Account' ? undefined : navigation.goBack}>
+    <Suspense fallback={<Splash />}>
+      <AccountArea />
+    </Suspense>
+  </CrashBoundary>
 );
 
 const byToken = ({ params }) => params.token;

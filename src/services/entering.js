@@ -1,4 +1,4 @@
-import { freeSeat, openSeats, reloadSeat, sitDown } from './seats';
+import { freeSeat, openSeats, reloadSeat } from './seats';
 
 const RETRY_WAITS_MS = [500, 1500];
 
@@ -26,7 +26,8 @@ export async function startAttempt(token, { photos = [], ...details }) {
   const seat = await freeSeat(token, details.email);
   await withRetries(() => seat.run.start(details));
   // The clock is running, and a missing photo only means that a person checks.
-  await Promise.allSettled([sitDown(seat), ...photos.map(seat.run.addPhoto)]);
+  await Promise.allSettled(photos.map(seat.run.addPhoto));
+  return seat;
 }
 
 /** Makes this window the writer. With no connection, an earlier seat goes on from the device's copy. */
@@ -36,8 +37,8 @@ export async function continueAttempt(token, earlierSeat) {
     await seat.run.restoreRecordingCheckpoint();
     await seat.run.sync();
   }
-  const { receipt, fault } = seat.run.getSnapshot();
-  const canSkipClaim = earlierSeat && (receipt || fault?.isRetryable);
+  const { receipt, fault, isWriter } = seat.run.getSnapshot();
+  const canSkipClaim = earlierSeat && (receipt || (fault?.isRetryable && isWriter));
   if (!canSkipClaim) await withRetries(seat.run.takeOver);
-  await sitDown(seat);
+  return seat;
 }

@@ -1,4 +1,6 @@
 import { mdiPause, mdiPlay } from '@mdi/js';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../styles/theme';
 import { formatSeconds } from '../../utils/time';
@@ -12,6 +14,10 @@ import { usePlayback } from './usePlayback';
 /** After a failure Play calls `onRetry`, if given, so that an address that has expired can be renewed. */
 export function AudioPlayer({ uri, durationSec, label = 'the recording', onRetry }) {
   const { isPlaying, hasFailed, playedSec, lengthSec, play, pause } = usePlayback(uri);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isPlaying && !isFocused) pause();
+  }, [isPlaying, isFocused, pause]);
   // A browser's recording does not state its own length.
   const totalSec = durationSec || lengthSec;
   return (

@@ -1,5 +1,7 @@
 import { Formik } from 'formik';
+import { useState } from 'react';
 import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { ErrorNotice } from '../ErrorNotice';
 import { Sheet } from '../Sheet';
 
@@ -10,31 +12,44 @@ export function FormSheet({
   submitLabel,
   saving,
   onSubmit,
+  onClose,
   below,
   children,
   ...sheet
 }) {
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   return (
     <Formik
       initialValues={initialValues}
       validationSchema={schema}
       onSubmit={(values) => void onSubmit(schema.cast(values))}
     >
-      {(form) => (
-        <Sheet
-          busy={saving.isPending}
-          footer={
-            <>
-              <ErrorNotice error={saving.error} />
-              <Button label={submitLabel} busy={saving.isPending} onPress={form.submitForm} />
-              {below}
-            </>
-          }
-          {...sheet}
-        >
-          {children(form)}
-        </Sheet>
-      )}
+      {(form) =>
+        isConfirmingDiscard ? (
+          <ConfirmSheet
+            title="Discard your changes?"
+            confirmLabel="Discard"
+            cancelLabel="Keep editing"
+            onConfirm={onClose}
+            onClose={() => setConfirmingDiscard(false)}
+          />
+        ) : (
+          <Sheet
+            onClose={form.dirty ? () => setConfirmingDiscard(true) : onClose}
+            busy={saving.isPending}
+            footer={
+              <>
+                <ErrorNotice error={saving.error} />
+                <Button label={submitLabel} busy={saving.isPending} onPress={form.submitForm} />
+                {below}
+              </>
+            }
+            {...sheet}
+          >
+            {children(form)}
+          </Sheet>
+        )
+      }
     </Formik>
   );
 }

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ThemeWrapper } from '../../../dev/testing/ThemeWrapper';
@@ -5,13 +6,19 @@ import { useToast } from '../../context/ToastContext';
 import { Button } from '../Button';
 import { Sheet } from '.';
 
+const NavigationWrapper = ({ children }) => (
+  <ThemeWrapper>
+    <NavigationContainer>{children}</NavigationContainer>
+  </ThemeWrapper>
+);
+
 function CopyButton() {
   const showToast = useToast();
   return <Button label="Copy" onPress={() => showToast('Copied')} />;
 }
 
 test('a sheet that replaces another is presented, after a delay on iOS only', async () => {
-  render(<Sheet key="first" title="First" />, { wrapper: ThemeWrapper });
+  render(<Sheet key="first" title="First" />, { wrapper: NavigationWrapper });
 
   screen.rerender(<Sheet key="second" title="Second" />);
 
@@ -20,7 +27,7 @@ test('a sheet that replaces another is presented, after a delay on iOS only', as
 });
 
 test("a toast is rendered once, inside the open sheet's Modal", () => {
-  render(<CopyButton />, { wrapper: ThemeWrapper });
+  render(<CopyButton />, { wrapper: NavigationWrapper });
   screen.rerender(
     <Sheet title="Message">
       <CopyButton />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -6,10 +7,11 @@ const DISMISSAL_DELAY_MS = 80;
 let mountedModalCount = 0;
 
 /**
- * Returns the `visible` prop for a Modal that is open while mounted. UIKit rejects a presentation during a
- * dismissal and React Native does not retry, so on iOS a Modal that replaces another is presented after a delay.
+ * Returns the `visible` prop for a Modal that is open while mounted on the focused screen. UIKit rejects a
+ * presentation during a dismissal and React Native does not retry, so on iOS a replacement is delayed.
  */
 export function useModalVisibility() {
+  const isScreenFocused = useIsFocused();
   const [isVisible, setVisible] = useState(() => Platform.OS !== 'ios' || mountedModalCount === 0);
 
   useEffect(() => {
@@ -25,5 +27,5 @@ export function useModalVisibility() {
     return () => clearTimeout(timer);
   }, [isVisible]);
 
-  return isVisible;
+  return isVisible && isScreenFocused;
 }

@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { acceptTap } from './doubleTap';
 
 const SELECTION_ROLES = new Set(['radio', 'checkbox', 'tab']);
 
@@ -8,7 +9,9 @@ export function BaseTouch({ role, onPress, children, ...props }) {
   // iOS has no accessibility trait for a tab, and VoiceOver would read it as plain text.
   const nativeRole = Platform.OS === 'ios' && role === 'tab' ? 'button' : role;
 
-  function handlePress() {
+  function handlePress(event) {
+    const { pageX, pageY, timestamp } = event?.nativeEvent ?? {};
+    if (!acceptTap({ x: pageX, y: pageY, timestamp, label: props['aria-label'] })) return;
     if (SELECTION_ROLES.has(role)) selectionAsync();
     onPress();
   }

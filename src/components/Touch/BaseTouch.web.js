@@ -1,6 +1,8 @@
 import { View } from 'react-native';
+import { acceptTap } from './doubleTap';
 
 const ACTIVATION_KEYS = new Set(['Enter', ' ']);
+const TOUCH_SCREEN = window.matchMedia('(pointer: coarse)');
 const DATA_SET = { pressable: true };
 
 /**
@@ -10,7 +12,10 @@ const DATA_SET = { pressable: true };
 export function BaseTouch({ onPress, disabled, ...props }) {
   function handleClick(event) {
     event.stopPropagation();
-    if (!disabled) onPress();
+    if (disabled) return;
+    const isTap = event.detail > 0 && TOUCH_SCREEN.matches;
+    const tap = { x: event.pageX, y: event.pageY, timestamp: event.timeStamp, label: props['aria-label'] };
+    if (!isTap || acceptTap(tap)) onPress();
   }
 
   // Only the button role renders a <button>, which the browser activates from the keyboard.

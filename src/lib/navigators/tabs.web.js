@@ -6,7 +6,11 @@ import { Scene } from './Scene';
 
 /** Replaces bottom-tabs' web view, which restyles every element of both tabs on each switch. */
 function TabNavigator({ tabBar, ...options }) {
-  const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, options);
+  // The browser's history has an entry for every visit to a tab, repeated visits included.
+  const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, {
+    ...options,
+    backBehavior: 'fullHistory',
+  });
   const insets = useSafeAreaInsets();
   const focusedKey = state.routes[state.index].key;
   const [visitedKeys, setVisitedKeys] = useState([focusedKey]);

@@ -68,7 +68,7 @@ export function Sitting({ run, token }) {
   }, []);
 
   function turnTo(nextIndex) {
-    interruptRecording();
+    speech.stop();
     setOverviewOpen(false);
     run.turnTo(nextIndex);
   }
@@ -127,7 +127,7 @@ export function Sitting({ run, token }) {
           message="The clock goes on while you are away. Open your link again to continue. At zero we submit what is saved."
           confirmLabel="Leave"
           cancelLabel="Stay"
-          onConfirm={() => interruptRecording().then(leavePrompt.onConfirm)}
+          onConfirm={() => speech.stop().then(leavePrompt.onConfirm)}
           onClose={leavePrompt.onClose}
         />
       )}

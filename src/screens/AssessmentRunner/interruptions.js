@@ -5,18 +5,17 @@ import { useGo } from '../../hooks/useGo';
 import { useAttempt } from '../../hooks/useRunningAttempt';
 import { useTask } from '../../hooks/useTask';
 
-export function ContinuedElsewhere({ run }) {
+/** Returns through Guest Entry, which checks the e-mail and reloads what another tab has stored. */
+export function ContinuedElsewhere({ token }) {
   const go = useGo();
-  const takingOver = useTask(run.takeOver);
   return (
     <OutcomeScreen
       icon={mdiCellphoneLink}
       title="Continued somewhere else"
       message="Another tab or device has taken over, so this one has stopped. Anything typed here since then is kept apart for the recruiter to see."
-      error={takingOver.error}
-      onBack={go.home}
+      onBack={go.openApp}
     >
-      <Button label="Continue here" busy={takingOver.busy} onPress={takingOver.run} />
+      <Button label="Switch back to this one" onPress={() => go.replace('GuestEntry', { token })} />
     </OutcomeScreen>
   );
 }
@@ -30,7 +29,7 @@ export function Unreached({ run }) {
       icon={mdiCloudOffOutline}
       title="Your answers did not load"
       message={cause}
-      onBack={go.home}
+      onBack={go.openApp}
     >
       <Button label="Retry" busy={retrying.busy} onPress={retrying.run} />
     </OutcomeScreen>

@@ -1,5 +1,4 @@
 import { mdiShieldCheck, mdiTimerOutline } from '@mdi/js';
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/Choice';
@@ -49,10 +48,6 @@ export function AssessmentSheet({ applicant, isMove, saving, onConfirm, onClose 
   const choices = query.data && choicesFrom(query.data.rows, applicant.assessments, isMove);
   const openWizard = () => go.to('AssessmentWizard', { jobId: applicant.job_id, returnAfterSave: '1' });
 
-  // The sheet stays mounted under the wizard, so that the stage move resumes when the wizard returns.
-  const isFocused = useIsFocused();
-  if (!isFocused) return null;
-
   const footer = choices?.length > 0 && (
     <>
       <ErrorNotice error={saving.error} />
@@ -65,7 +60,7 @@ export function AssessmentSheet({ applicant, isMove, saving, onConfirm, onClose 
     </>
   );
   return (
-    <Sheet title="Choose an assessment" onClose={onClose} footer={footer}>
+    <Sheet title="Choose an assessment" busy={saving.isPending} onClose={onClose} footer={footer}>
       <ReadStatus query={query} noun="assessments" rows={2} />
       {choices?.length === 0 && (
         <Empty

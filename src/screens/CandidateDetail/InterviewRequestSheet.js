@@ -43,7 +43,7 @@ export function InterviewRequestSheet({ applicant, draft, saving, onConfirm, onC
     </>
   );
   return (
-    <Sheet title="Video interview" onClose={onClose} footer={footer}>
+    <Sheet title="Video interview" busy={saving.isPending} onClose={onClose} footer={footer}>
       {isOptional && (
         <Choice
           role="checkbox"

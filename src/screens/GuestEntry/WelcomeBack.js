@@ -1,9 +1,15 @@
+import { useFormikContext } from 'formik';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { FormField } from '../../components/FormField';
 import { PromptForm } from '../../components/PromptForm';
 import { Text } from '../../components/Text';
 import { returningSchema } from '../../domain/guestForms';
+
+function SomeoneElseButton({ onPress }) {
+  const { isSubmitting } = useFormikContext();
+  return <Button kind="quiet" label="Someone else" disabled={isSubmitting} onPress={onPress} />;
+}
 
 /** A shared link on a device that has used it. It shows nothing of who that was. */
 export function WelcomeBack({ seats, link, onBack, onContinue, onSomeoneElse }) {
@@ -16,7 +22,7 @@ export function WelcomeBack({ seats, link, onBack, onContinue, onSomeoneElse }) 
       initialValues={{ email: '' }}
       submitLabel="Continue"
       onSubmit={({ email }) => onContinue(seats.find((seat) => seat.email === email))}
-      below={<Button kind="quiet" label="Someone else" onPress={onSomeoneElse} />}
+      below={<SomeoneElseButton onPress={onSomeoneElse} />}
     >
       {(form) => (
         <Column gap="lg">

@@ -14,11 +14,11 @@ export function GuestEntry({ route: { params }, navigation }) {
   const { link, error, earlier, start, carryOn, reload } = useGuestEntry(token);
   const [isSomeoneElse, setSomeoneElse] = useState(false);
   const onBack = navigation.canGoBack() ? navigation.goBack : undefined;
-  const onExit = onBack ?? go.home;
+  const onExit = onBack ?? go.openApp;
 
   const enterAfter = (work) =>
     work.then(
-      () => navigation.popTo('AssessmentRunner', { token }),
+      () => navigation.isFocused() && navigation.popTo('AssessmentRunner', { token }),
       (failure) => (CHANGED_LINK.has(failure.code) ? reload() : Promise.reject(failure)),
     );
   const continueIn = (seat) => enterAfter(carryOn(seat));

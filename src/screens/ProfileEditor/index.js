@@ -10,7 +10,7 @@ export function ProfileEditor() {
   const go = useGo();
   const query = useProfile();
   const draft = useFormDraft('profile');
-  const header = <TopBar title="Edit profile" onBack={() => go.backOrTo('ProfileResume')} />;
+  const header = <TopBar title="Edit profile" onBack={go.back} />;
   if (query.data && draft.stored !== undefined) {
     return <ProfileForm header={header} profile={query.data} draft={draft} />;
   }

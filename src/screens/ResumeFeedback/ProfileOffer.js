@@ -35,7 +35,7 @@ function ChangesSheet({ changes, saving, onClose }) {
     </>
   );
   return (
-    <Sheet title="From your resume" onClose={onClose} footer={footer}>
+    <Sheet title="From your resume" busy={saving.isPending} onClose={onClose} footer={footer}>
       {changes.map((change) => (
         <Choice
           key={change.column}

@@ -79,6 +79,8 @@ export function createAnswerSheet({ store, prefix, timers, copy, state, update, 
     },
 
     queueSubmit: () => queue({ writer: state().attempt.writer }),
+    dropCancelledSubmits: () =>
+      Promise.all(submits().map((item) => outbox.dropIfRemovedFromStore(idOf(item)))),
     cancelSubmit: () => Promise.all(submits().map((item) => outbox.remove(idOf(item)))),
   };
 }

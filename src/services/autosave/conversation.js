@@ -9,7 +9,7 @@ export function createConversation({ ask, newId, copy, sheet, state, update }) {
 
   async function adopt(reply, sinceWriter = reply.writer) {
     const { writer, privateToken, title, employerName, questions, isWriter } = reply;
-    if (writer < state().attempt?.writer) return;
+    if (state().isClosed || writer < state().attempt?.writer) return;
     const attempt = state().receipt ? { writer } : { writer, privateToken, title, employerName, questions };
     const merged = state().receipt ? null : sheet.merge(reply, sinceWriter);
     update({ attempt, isWriter });
@@ -45,7 +45,7 @@ export function createConversation({ ask, newId, copy, sheet, state, update }) {
 
   function keepResult(draft, { outcome, message }) {
     const shown = state().answers[draft.questionId];
-    if (KEPT_APART.has(outcome) || shown?.revision !== draft.revision) return undefined;
+    if (state().isClosed || KEPT_APART.has(outcome) || shown?.revision !== draft.revision) return undefined;
     if (outcome !== 'refused') return copy.writeAnswer(shown);
     const refused = { ...shown, refusal: message };
     update({ answers: { ...state().answers, [draft.questionId]: refused } });
@@ -88,9 +88,11 @@ export function createConversation({ ask, newId, copy, sheet, state, update }) {
     async exchange() {
       await settleClaim();
       if (!state().attempt) await adopt(await ask('resume'));
+      await sheet.dropCancelledSubmits();
       const writers = sheet.outbox.getSnapshot().map(({ value }) => value.writer);
       for (const writer of new Set([state().attempt.writer, ...writers])) await sendAs(writer);
-      if (wantsOwnNumber && !hasOwnNumber && state().isWriter && !state().receipt) await claimWriterNumber();
+      const { isWriter, receipt, isClosed } = state();
+      if (wantsOwnNumber && !hasOwnNumber && isWriter && !receipt && !isClosed) await claimWriterNumber();
     },
   };
 }

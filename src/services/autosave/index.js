@@ -65,11 +65,14 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
   }
 
   function keepWatch() {
-    const { attempt, receipt, fault, isTimeUp, isClosed } = state();
+    const { attempt, receipt, fault, isTimeUp, isWriter, isClosed } = state();
     timers.clearTimeout(poll);
     const isAwaitingAttempt = isResumed && fault?.isRetryable;
     if (isClosed || receipt || !(attempt || isAwaitingAttempt)) return;
-    if (attempt) copy.write('clock', countdown.reading());
+    if (attempt) {
+      copy.write('clock', countdown.reading());
+      copy.write('isWriter', isWriter);
+    }
     const quietMs = isTimeUp ? CLOSING_POLL_MS : IDLE_POLL_MS;
     poll = timers.setTimeout(sync, fault ? FAULT_POLL_MS : quietMs);
   }
@@ -121,13 +124,19 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
 
     /** Reads the device's copy, and starts sending what an earlier run left unsent. */
     async open() {
-      const names = ['attempt', 'receipt', 'place', 'clock'];
-      const [attempt, receipt, place, clock] = await Promise.all(names.map(copy.read));
+      const names = ['attempt', 'receipt', 'place', 'clock', 'isWriter'];
+      const [attempt, receipt, place, clock, isWriter] = await Promise.all(names.map(copy.read));
       await conversation.open();
       const answers = await sheet.open(attempt?.writer);
       if (clock && !receipt) countdown.restore(clock);
       const isUsable = Boolean(clock || receipt);
-      update({ attempt: isUsable ? attempt : null, receipt, answers, place: place ?? state().place });
+      update({
+        attempt: isUsable ? attempt : null,
+        receipt,
+        answers,
+        place: place ?? state().place,
+        isWriter: isWriter ?? true,
+      });
       await uploads.outbox.open();
       restoreStaleCheckpoint();
     },

@@ -14,7 +14,7 @@ async function invokeTask({ id, function_name: functionName, input }) {
   }
 }
 
-async function runTask(task, stopAt) {
+async function processTask(task, stopAt) {
   const { isDone, waitSec, isRateLimited } = await invokeTask(task);
   const lease = { p_id: task.id, p_lease: task.lease };
   if (isDone) await callSql('finish_task', lease);
@@ -26,5 +26,5 @@ async function runTask(task, stopAt) {
 export async function drainTasks(stopAt = Date.now() + LEASE_NEW_TASKS_FOR_MS) {
   if (Date.now() > stopAt) return;
   const { tasks } = await callSql('lease_tasks');
-  await Promise.all(tasks.map((task) => runTask(task, stopAt)));
+  await Promise.all(tasks.map((task) => processTask(task, stopAt)));
 }

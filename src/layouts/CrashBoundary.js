@@ -30,7 +30,7 @@ export class CrashBoundary extends Component {
   render() {
     if (!this.state.outcome) return this.props.children;
     return (
-      <OutcomeScreen {...this.state.outcome}>
+      <OutcomeScreen {...this.state.outcome} onBack={this.props.onBack}>
         <Button label="Reload" onPress={reloadAppAsync} />
       </OutcomeScreen>
     );
