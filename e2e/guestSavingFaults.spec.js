@@ -191,6 +191,17 @@ test('fault 7: a second tab does not send a Submit that the first has cancelled'
   expect(request.postDataJSON().action).toBe('save');
 });
 
+test('fault 7: the tab that took over stays the writer after a reload', async ({ page }) => {
+  const { assessment } = await sitAssessment(page, {}, { email });
+  const secondTab = await continueInNewTab(page.context(), assessment.token, email);
+  await setVisibility(page, 'visible');
+  await expect(shown(page, 'Continued somewhere else')).toBeVisible();
+
+  await secondTab.reload();
+
+  await expect(answerBox(secondTab)).toBeEditable();
+});
+
 test('fault 10: offline for 60 s, work goes on and then syncs, Submit included', async ({ page }) => {
   await page.clock.install();
   const { attemptId } = await sitAssessment(page);

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { allTabs, parentScreens } from '../config/routes';
 
 const waitForPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
@@ -35,8 +36,11 @@ function createNavigationActions(navigation) {
     },
     /** From a guest screen to Welcome, or to the signed-in user's last screen. */
     home: () => navigation.popTo('Account'),
-    /** Like `home`, but keeps the guest screen beneath, because the app's code may fail to download. */
-    openApp: () => navigation.navigate('Account', undefined, { pop: true }),
+    /** Like `home`, but on the web it keeps the guest screen beneath, because the app's code may fail to download. */
+    openApp() {
+      if (Platform.OS === 'web') navigation.navigate('Account', undefined, { pop: true });
+      else navigation.popTo('Account');
+    },
     back() {
       const { index, routes, routeNames } = navigation.getState();
       const parentScreen = parentScreens[routes[index].name];

@@ -14,7 +14,9 @@ const createSaveError = () => new AppError('not_recorded', 'The recording could 
 async function finishTake(microphone, onRecorded, wasInterrupted) {
   const take = await microphone.stop();
   if (!take.durationSec) throw createSaveError();
-  await onRecorded({ ...take, wasInterrupted, durationSec: Math.min(take.durationSec, MAX_AUDIO_SEC) });
+  const durationSec = Math.min(take.durationSec, MAX_AUDIO_SEC);
+  await onRecorded({ ...take, wasInterrupted, durationSec });
+  return durationSec;
 }
 
 /**
@@ -38,7 +40,7 @@ export function useSpeech({ questionId, recording, onRecorded, onCheckpoint }) {
       if (!onTakeFinished) return;
       setState({ isBusy: true });
       await finishTake(microphone, onTakeFinished, wasInterrupted).then(
-        () => setState({ wasInterrupted }),
+        (lastTakeSec) => setState({ lastTakeSec }),
         (error) => setState({ error: error instanceof AppError ? error : createSaveError() }),
       );
     },
@@ -93,7 +95,7 @@ export function useSpeech({ questionId, recording, onRecorded, onCheckpoint }) {
 
   return {
     ...state,
-    wasInterrupted: state.wasInterrupted && takeQuestionId === questionId,
+    wasTakeDiscarded: takeQuestionId === questionId && state.lastTakeSec < recording?.durationSec,
     recording,
     settings,
     start: startRecording,

@@ -24,6 +24,7 @@ export function AudioPlayer({ uri, durationSec, label = 'the recording', onRetry
     <Row gap="gap" style={styles.player}>
       <Touch
         label={`${isPlaying ? 'Pause' : 'Play'} ${label}`}
+        controlKey="playback"
         disabled={!uri}
         onPress={isPlaying ? pause : (hasFailed && onRetry) || play}
         style={styles.button}

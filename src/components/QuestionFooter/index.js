@@ -14,6 +14,7 @@ export function QuestionFooter({ speech, onBack, isFlagged, onFlag, nextLabel = 
         icon={isFlagged ? mdiFlag : mdiFlagOutline}
         tone={isFlagged ? 'gold' : 'text'}
         label={isFlagged ? 'Remove the flag' : 'Flag this question'}
+        controlKey="flag"
         onPress={onFlag}
       />
       <Button grow label={nextLabel} onPress={onNext} />

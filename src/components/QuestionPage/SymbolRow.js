@@ -38,6 +38,7 @@ export const SymbolRow = memo(function SymbolRow({ disabled, onInsert }) {
         <Touch
           key={name}
           label={name}
+          controlKey="symbol"
           disabled={disabled}
           onMouseDown={leaveFocus}
           onPress={() => onInsert(before, after)}

@@ -12,9 +12,9 @@ import { ErrorNotice } from '../ErrorNotice';
 import { Text } from '../Text';
 import { Dial, LiveDial } from './Dial';
 
-function getInterruptionNote({ recording, wasInterrupted }) {
-  if (recording.wasInterrupted) return 'The recording was interrupted. What you had said is kept.';
-  return wasInterrupted ? 'The new recording was interrupted, so your earlier one is kept.' : null;
+function getInterruptionNote({ recording, wasTakeDiscarded }) {
+  if (wasTakeDiscarded) return 'The new recording was interrupted, so your earlier one is kept.';
+  return recording.wasInterrupted ? 'The recording was interrupted. What you had said is kept.' : null;
 }
 
 function Recorded({ speech, locked }) {

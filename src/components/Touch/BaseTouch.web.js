@@ -9,12 +9,12 @@ const DATA_SET = { pressable: true };
  * Replaces Paper's ripple, which re-renders and forces a layout on every hover, focus and press.
  * public/index.html styles those states through `data-pressable`.
  */
-export function BaseTouch({ onPress, disabled, ...props }) {
+export function BaseTouch({ controlKey, onPress, disabled, ...props }) {
   function handleClick(event) {
     event.stopPropagation();
     if (disabled) return;
     const isTap = event.detail > 0 && TOUCH_SCREEN.matches;
-    const tap = { x: event.pageX, y: event.pageY, timestamp: event.timeStamp, label: props['aria-label'] };
+    const tap = { x: event.pageX, y: event.pageY, timestamp: event.timeStamp, controlKey };
     if (!isTap || acceptTap(tap)) onPress();
   }
 

@@ -27,7 +27,11 @@ export function Rehearsal({ questions, timeLimitMin, onLeave }) {
   const scrollRef = useRef(null);
   const { value, recording, isFlagged } = pages[index] ?? {};
   const change = (fields) => setPages((all) => ({ ...all, [index]: { ...all[index], ...fields } }));
-  const speech = useSpeech({ recording, onRecorded: (take) => change({ recording: take }) });
+  const speech = useSpeech({
+    questionId: index,
+    recording,
+    onRecorded: (take) => change({ recording: take }),
+  });
 
   function turnTo(next) {
     speech.stop();

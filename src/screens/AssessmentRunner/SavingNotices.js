@@ -7,13 +7,17 @@ import { Banner } from './Banner';
 function adviceWhenCutOff(state) {
   const waiting = waitingCountOf(state);
   if (state.isSubmitting) return 'Keep this open. We submit as soon as the connection is back.';
-  if (state.isSubmitUnconfirmed) {
-    return 'Your Submit may have reached us. If it did, further changes count only if the recruiter accepts them.';
-  }
   const advice = waiting
     ? `Keep going, and reconnect before time runs out to send ${countOf(waiting, 'answer')}.`
     : 'Keep going. Everything so far has been sent.';
-  return state.isGuess ? `${advice} The time left is an estimate.` : advice;
+  return [
+    advice,
+    state.isSubmitUnconfirmed &&
+      'If your Submit did reach us, changes count only if the recruiter accepts them.',
+    state.isGuess && 'The time left is an estimate.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function adviceAtZero(state) {

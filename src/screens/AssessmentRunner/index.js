@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Splash } from '../../components/Splash';
 import { useGo } from '../../hooks/useGo';
 import { useAttempt, useRunningAttempt } from '../../hooks/useRunningAttempt';
@@ -6,9 +6,8 @@ import { Confirmation } from './Confirmation';
 import { ContinuedElsewhere, Unreached } from './interruptions';
 import { Sitting } from './Sitting';
 
-function BackToEntry({ token }) {
-  const go = useGo();
-  useEffect(() => go.replace('GuestEntry', { token }), [go, token]);
+function BackToEntry({ onOpenEntry }) {
+  useEffect(onOpenEntry, [onOpenEntry]);
   return <Splash />;
 }
 
@@ -28,13 +27,20 @@ const STAGES = {
   submitted: Confirmation,
 };
 
-function Attempt({ run, token }) {
-  const Stage = STAGES[useAttempt(run, stageOf)];
-  return <Stage run={run} token={token} />;
+function Attempt(props) {
+  const Stage = STAGES[useAttempt(props.run, stageOf)];
+  return <Stage {...props} />;
 }
 
-export function AssessmentRunner({ route: { params } }) {
-  const run = useRunningAttempt(params.token);
+export function AssessmentRunner({ route }) {
+  const { token } = route.params;
+  const go = useGo();
+  const run = useRunningAttempt(token);
+  const openEntry = useCallback(() => go.replace('GuestEntry', { token }), [go, token]);
   if (run === undefined) return <Splash />;
-  return run ? <Attempt run={run} token={params.token} /> : <BackToEntry token={params.token} />;
+  return run ? (
+    <Attempt run={run} token={token} onOpenEntry={openEntry} />
+  ) : (
+    <BackToEntry onOpenEntry={openEntry} />
+  );
 }

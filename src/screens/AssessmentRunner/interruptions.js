@@ -1,27 +1,24 @@
 import { mdiCellphoneLink, mdiCloudOffOutline } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { OutcomeScreen } from '../../components/OutcomeScreen';
-import { useGo } from '../../hooks/useGo';
 import { useAttempt } from '../../hooks/useRunningAttempt';
 import { useTask } from '../../hooks/useTask';
 
 /** Returns through Guest Entry, which checks the e-mail and reloads what another tab has stored. */
-export function ContinuedElsewhere({ token }) {
-  const go = useGo();
+export function ContinuedElsewhere({ onOpenEntry }) {
   return (
     <OutcomeScreen
       icon={mdiCellphoneLink}
       title="Continued somewhere else"
       message="Another tab or device has taken over, so this one has stopped. Anything typed here since then is kept apart for the recruiter to see."
-      onBack={go.openApp}
+      onBack={onOpenEntry}
     >
-      <Button label="Switch back to this one" onPress={() => go.replace('GuestEntry', { token })} />
+      <Button label="Switch back to this one" onPress={onOpenEntry} />
     </OutcomeScreen>
   );
 }
 
-export function Unreached({ run }) {
-  const go = useGo();
+export function Unreached({ run, onOpenEntry }) {
   const cause = useAttempt(run, ({ fault }) => fault?.message);
   const retrying = useTask(run.sync);
   return (
@@ -29,7 +26,7 @@ export function Unreached({ run }) {
       icon={mdiCloudOffOutline}
       title="Your answers did not load"
       message={cause}
-      onBack={go.openApp}
+      onBack={onOpenEntry}
     >
       <Button label="Retry" busy={retrying.busy} onPress={retrying.run} />
     </OutcomeScreen>

@@ -71,7 +71,8 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
     if (isClosed || receipt || !(attempt || isAwaitingAttempt)) return;
     if (attempt) {
       copy.write('clock', countdown.reading());
-      copy.write('isWriter', isWriter);
+      // Tabs share storage, so the flag is stored for each writer number.
+      copy.write(`isWriter/${attempt.writer}`, isWriter);
     }
     const quietMs = isTimeUp ? CLOSING_POLL_MS : IDLE_POLL_MS;
     poll = timers.setTimeout(sync, fault ? FAULT_POLL_MS : quietMs);
@@ -124,8 +125,9 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
 
     /** Reads the device's copy, and starts sending what an earlier run left unsent. */
     async open() {
-      const names = ['attempt', 'receipt', 'place', 'clock', 'isWriter'];
-      const [attempt, receipt, place, clock, isWriter] = await Promise.all(names.map(copy.read));
+      const names = ['attempt', 'receipt', 'place', 'clock'];
+      const [attempt, receipt, place, clock] = await Promise.all(names.map(copy.read));
+      const isWriter = (await copy.read(`isWriter/${attempt?.writer}`)) ?? true;
       await conversation.open();
       const answers = await sheet.open(attempt?.writer);
       if (clock && !receipt) countdown.restore(clock);
@@ -135,7 +137,7 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
         receipt,
         answers,
         place: place ?? state().place,
-        isWriter: isWriter ?? true,
+        isWriter,
       });
       await uploads.outbox.open();
       restoreStaleCheckpoint();

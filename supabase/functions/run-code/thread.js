@@ -3,8 +3,13 @@ import { RAN_TOO_LONG, runProgram } from './runProgram.js';
 
 const TIMEOUT_MS = 5000;
 
+let deadline;
+
 // Deno's Worker.terminate() does not interrupt running code, but a vm timeout does.
-const runWithTimeout = (callback) => runInNewContext('callback()', { callback }, { timeout: TIMEOUT_MS });
+function runWithTimeout(callback) {
+  deadline ??= Date.now() + TIMEOUT_MS;
+  return runInNewContext('callback()', { callback }, { timeout: Math.max(deadline - Date.now(), 1) });
+}
 
 self.onmessage = async ({ data: program }) => {
   try {
