@@ -51,3 +51,13 @@ test("after a reload, Back opens the screen's list", async ({ newPhone }) => {
 
   await expect(page).toHaveURL('/pool');
 });
+
+test('pressing the scrim closes a sheet', async ({ newPhone }) => {
+  const page = await openPool(newPhone);
+  await button(page, 'Status: any').click();
+  await expect(button(page, 'Close')).toBeVisible();
+
+  await page.mouse.click(195, 10);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -2,8 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { allTabs, parentScreens } from '../config/routes';
-
-const waitForPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+import { waitForPaint } from '../utils/waitForPaint';
 
 const findTab = (screen) => allTabs.find(([, screens]) => screens.includes(screen));
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { deviceStore } from '../lib/deviceStore';
 
 /**
@@ -11,7 +11,8 @@ export function useStoredValue(key) {
     deviceStore
       .read(key)
       .catch(() => null)
-      .then((value) => setFound({ key, value }));
+      // A browser's storage answers within the tap's own task, where a render would delay the first paint.
+      .then((value) => startTransition(() => setFound({ key, value })));
   }, [key]);
   const actions = useMemo(
     () => ({

@@ -36,7 +36,7 @@ export function PagedList({ query, noun, header, empty, renderRow }) {
       renderItem={({ item }) => <MemoizedRow row={item} renderRow={renderRow} />}
       initialNumToRender={5}
       maxToRenderPerBatch={3}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       contentContainerStyle={screenContent}

@@ -1,10 +1,10 @@
 import { FormikProvider, useFormik } from 'formik';
 import { StyleSheet } from 'react-native';
 import { space } from '../../styles/theme';
-import { Button } from '../Button';
 import { Column } from '../Column';
 import { ErrorNotice } from '../ErrorNotice';
 import { Screen } from '../Screen';
+import { SubmitButton } from '../SubmitButton';
 import { Text } from '../Text';
 import { TopBar } from '../TopBar';
 import { WarmText } from '../WarmText';
@@ -39,7 +39,7 @@ export function PromptForm({
   const footer = (
     <>
       <ErrorNotice error={form.status} />
-      <Button label={submitLabel} busy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton label={submitLabel} />
       {below}
     </>
   );

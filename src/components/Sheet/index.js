@@ -6,6 +6,7 @@ import { DeferredContent } from '../DeferredContent';
 import { IconButton } from '../IconButton';
 import { KeyboardCollapsible } from '../KeyboardCollapsible';
 import { Rise } from '../Motion';
+import { PageStart } from '../PageStart';
 import { Text } from '../Text';
 import { ToastLayer } from '../ToastLayer';
 import { useModalVisibility } from './useModalVisibility';
@@ -26,20 +27,20 @@ export function Sheet({ title, busy, onClose, footer, children }) {
       aria-label={title}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.lg }]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={requestClose}
-        />
-        <Rise style={[styles.sheet, { paddingBottom: windowBottom + space.edge }]}>
-          <KeyboardCollapsible style={styles.heading}>
-            <Text variant="section" grow>
-              {title}
-            </Text>
-            <IconButton icon={mdiClose} label="Close" disabled={busy} onPress={onClose} />
-          </KeyboardCollapsible>
-          <DeferredContent>
+      <View
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={requestClose}
+      />
+      <DeferredContent>
+        <KeyboardAvoidingView behavior="padding" style={[styles.window, { paddingTop: top + space.lg }]}>
+          <Rise style={[styles.sheet, { paddingBottom: windowBottom + space.edge }]}>
+            <KeyboardCollapsible style={styles.heading}>
+              <PageStart style={styles.title}>
+                <Text variant="section">{title}</Text>
+              </PageStart>
+              <IconButton icon={mdiClose} label="Close" disabled={busy} onPress={onClose} />
+            </KeyboardCollapsible>
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -48,16 +49,17 @@ export function Sheet({ title, busy, onClose, footer, children }) {
               {children}
             </ScrollView>
             {footer ? <KeyboardCollapsible style={styles.footer}>{footer}</KeyboardCollapsible> : null}
-          </DeferredContent>
-        </Rise>
-      </KeyboardAvoidingView>
-      <ToastLayer />
+          </Rise>
+        </KeyboardAvoidingView>
+        <ToastLayer />
+      </DeferredContent>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
+  window: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
+  title: { flex: 1 },
   content: { gap: space.gap, paddingHorizontal: space.edge, paddingVertical: space.xs },
   footer: { gap: space.gap, paddingHorizontal: space.edge, paddingTop: space.md },
 });

@@ -2,13 +2,13 @@ import { mdiMicrophoneOff } from '@mdi/js';
 import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormField } from '../../components/FormField';
 import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { entrySchema } from '../../domain/guestForms';
@@ -68,11 +68,7 @@ export function EntryForm({ link, onBack, onStart }) {
   const footer = (
     <>
       <ErrorNotice error={form.status} />
-      <Button
-        label={needsIdentity ? 'Next: face check' : `Start · ${link.timeLimitMin} min`}
-        busy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton label={needsIdentity ? 'Next: face check' : `Start · ${link.timeLimitMin} min`} />
       <Row wrap center style={styles.smallPrint}>
         <Text variant="caption">No account needed.</Text>
         <LinkButton label="How your data is used" onPress={() => open('dataUse')} />
