@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { microphoneProblems } from '../config/speech';
 import { useMicrophone } from './useMicrophone';
 
@@ -6,13 +6,15 @@ import { useMicrophone } from './useMicrophone';
 export function useMicrophoneCheck(isNeeded) {
   const microphone = useMicrophone();
   const [problem, setProblem] = useState(null);
-  const lookAgain = useCallback(() => {
-    if (isNeeded) microphone.knownProblem().then(setProblem);
+
+  useEffect(() => {
+    // This check can finish after findsNewProblem, and must not clear its result.
+    if (isNeeded) microphone.knownProblem().then((found) => setProblem((current) => current ?? found));
   }, [isNeeded, microphone]);
-  useEffect(lookAgain, [lookAgain]);
+
   return {
     problem: microphoneProblems[problem],
-    lookAgain,
+    lookAgain: () => microphone.knownProblem().then(setProblem),
 
     /** Asks for access. Resolves to true if that shows a problem that was not on screen yet. */
     async findsNewProblem() {
