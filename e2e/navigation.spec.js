@@ -1,5 +1,6 @@
 import { newCandidate } from '../dev/testing/accounts.js';
-import { button, expect, tab, test } from './support/fixtures.js';
+import { sql } from '../dev/testing/database.js';
+import { button, expect, shown, tab, test } from './support/fixtures.js';
 import { anApplication, applicantCards } from './support/recruiter.js';
 
 async function openPool(newPhone) {
@@ -60,4 +61,21 @@ test('pressing the scrim closes a sheet', async ({ newPhone }) => {
   await page.mouse.click(195, 10);
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a reload refetches a cached page, however recently it was cached', async ({ newPhone }) => {
+  const account = await newCandidate();
+  const setHeadline = (headline) =>
+    sql('update candidate_profiles set headline = $1 where user_id = $2', [headline, account.id]);
+  await setHeadline('Cached headline');
+  const page = await newPhone({ account });
+  const loadTime = Date.now();
+  await page.goto('/profile');
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('Cached headline'));
+  await setHeadline('Current headline');
+  await page.clock.setFixedTime(loadTime);
+
+  await page.reload();
+
+  await expect(shown(page, 'Current headline')).toBeVisible();
 });

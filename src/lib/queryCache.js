@@ -13,15 +13,20 @@ const MAX_STORED_CHARS = 600_000;
 onlineManager.setEventListener(watchConnection);
 focusManager.setEventListener(watchForeground);
 
+const STORED_STATE_OVERRIDES = {
+  // A failed refetch leaves the data worth keeping, but not the error.
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  // Writes to storage are throttled, so even data within `staleTime` may predate a mutation.
+  isInvalidated: true,
+};
+
 function newestThatFit(stored) {
   let room = MAX_STORED_CHARS;
   const queries = [...stored.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    // A failed refresh leaves the data worth keeping, but not the error.
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    }))
+    .map((query) => ({ ...query, state: { ...query.state, ...STORED_STATE_OVERRIDES } }))
     .filter((query) => {
       const chars = JSON.stringify(query).length;
       const fits = chars <= room;
