@@ -44,7 +44,10 @@ test('fault 13: after 2 minutes suspended the clock shows 2 minutes less, online
   await setVisibility(page, 'hidden');
   await moveDeadline(attemptId, 28 * 60);
   await moveWallClock(page, 2 * MINUTE_MS);
+  const syncRequest = page.waitForRequest(GUEST_CALLS);
   await setVisibility(page, 'visible');
+  const syncResponse = await (await syncRequest).response();
+  await syncResponse.finished();
   await expectAbout(page, 28 * 60);
 
   await page.context().setOffline(true);

@@ -1,3 +1,6 @@
+// The wall and steady clocks may diverge by this much without counting as a suspension.
+const DRIFT_TOLERANCE_MS = 1000;
+
 /**
  * Time left until a server's deadline, counted on the steady clock. That clock stops while a phone
  * sleeps and starts again with the app, so with no server the wall clock may fill those gaps as a guess.
@@ -5,9 +8,13 @@
  */
 export function createCountdown(timers, onChange) {
   let [deadlineMs, offsetMs, isGuess] = [Infinity, 0, true];
-  let [alarm, driftAtSleep] = [null, null];
+  let alarm = null;
+  let isInBackground = false;
+  // Server time minus wall time, taken before a suspension that is not yet counted. Otherwise null.
+  let baselineWallOffsetMs = null;
 
-  const drift = () => timers.wallNow() - timers.steadyNow();
+  const getDriftMs = () => timers.wallNow() - timers.steadyNow();
+  const getWallOffsetMs = () => offsetMs - getDriftMs();
   const msLeft = () => Math.max(0, deadlineMs - offsetMs - timers.steadyNow());
   const stop = () => timers.clearTimeout(alarm);
 
@@ -29,24 +36,35 @@ export function createCountdown(timers, onChange) {
     msLeft,
     stop,
 
-    /** The server read its clock between `askedAt` and now, so a slow reply cannot spoil a good offset. */
-    correct({ serverTime, deadline }, askedAt) {
-      const [least, most] = [timers.steadyNow(), askedAt].map((steady) => Date.parse(serverTime) - steady);
-      offsetMs = isGuess || offsetMs > most ? least : Math.max(offsetMs, least);
+    /** Call this when sending a request, and pass the result to `correct` with the reply. */
+    readClocks: () => ({ steadyMs: timers.steadyNow(), driftMs: getDriftMs() }),
+
+    /** The server read its clock between `sentAt` and now, so a slow reply cannot spoil a good offset. */
+    correct({ serverTime, deadline }, sentAt) {
+      const minOffsetMs = Date.parse(serverTime) - timers.steadyNow();
+      const maxOffsetMs = Date.parse(serverTime) - sentAt.steadyMs;
+      offsetMs = isGuess || offsetMs > maxOffsetMs ? minOffsetMs : Math.max(offsetMs, minOffsetMs);
       [deadlineMs, isGuess] = [Date.parse(deadline), false];
-      if (driftAtSleep !== null) driftAtSleep = drift();
+      // `serverTime` may predate a suspension during the request, which is then still to be counted.
+      const spansSuspension = getDriftMs() - sentAt.driftMs > DRIFT_TOLERANCE_MS;
+      if (baselineWallOffsetMs !== null && !spansSuspension) baselineWallOffsetMs = getWallOffsetMs();
       report();
     },
 
     sleep() {
-      driftAtSleep ??= drift();
+      isInBackground = true;
+      baselineWallOffsetMs ??= getWallOffsetMs();
     },
 
-    /** Counts the time asleep that no reply has accounted for. */
-    wake() {
-      const gapMs = drift() - (driftAtSleep ?? drift());
-      driftAtSleep = null;
-      if (gapMs > 1000) guessGap(gapMs);
+    /** Once `pendingSync` resolves, counts the suspended time that no reply has accounted for. */
+    async wake(pendingSync) {
+      isInBackground = false;
+      await pendingSync;
+      if (baselineWallOffsetMs === null) return;
+      const gapMs = baselineWallOffsetMs - getWallOffsetMs();
+      if (gapMs > DRIFT_TOLERANCE_MS) guessGap(gapMs);
+      // The app may have returned to the background while the request was pending.
+      baselineWallOffsetMs = isInBackground ? getWallOffsetMs() : null;
     },
 
     reading: () => ({ leftMs: msLeft(), wallMs: timers.wallNow() }),

@@ -181,7 +181,7 @@ export function createAutosave({ token, key, call, store, files, timers, newId }
       if (state().unsent.length) sync();
     },
 
-    wake: () => reconnect().then(countdown.wake),
+    wake: () => countdown.wake(reconnect()),
 
     audioPath: async (questionId) => (await call({ action: 'audioLink', token, key, questionId })).path,
     requestDeletion: () => ask('requestDeletion'),
