@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { isShownUpload } from '../domain/uploads';
+import { invalidateAllQueries } from '../lib/queryCache';
 import { createUploadQueue } from '../services/uploads';
 import { useSession } from './SessionContext';
 import { useToast } from './ToastContext';
@@ -15,7 +16,7 @@ export function UploadsProvider({ children }) {
     () =>
       // The screen is refreshed before the entry leaves the queue, so it never shows neither of the two.
       createUploadQueue(userId, async (upload) => {
-        if (isShownUpload(upload)) await client.invalidateQueries();
+        if (isShownUpload(upload)) await invalidateAllQueries(client);
         if (upload.kind === 'application') toast('Application sent');
       }),
     [userId, client, toast],

@@ -36,10 +36,11 @@ function newestThatFit(stored) {
   return { ...stored, clientState: { mutations: [], queries } };
 }
 
-function invalidateAllQueries(client) {
-  // An unfocused screen's request may predate the write, and would otherwise be reused on focus.
-  client.cancelQueries({ type: 'inactive' });
-  client.invalidateQueries();
+/** Call this after a write. It resolves once the active queries have been refetched. */
+export function invalidateAllQueries(client) {
+  // A request in flight may predate the write, and a refetch restarts it only for an active query with data.
+  client.cancelQueries({ predicate: (query) => !query.isActive() || query.state.data === undefined });
+  return client.invalidateQueries();
 }
 
 /** Whether `error` means that the record was deleted or is no longer the user's to read. */
@@ -52,7 +53,12 @@ export const isAccessLost = (error) => error?.status === 403 || error?.status ==
 export function createQueryCache(userId) {
   let isOpen = Boolean(userId);
   const client = new QueryClient({
-    mutationCache: new MutationCache({ onSettled: () => invalidateAllQueries(client) }),
+    mutationCache: new MutationCache({
+      onSettled() {
+        // Not returned, so that the mutation does not wait for the refetches.
+        invalidateAllQueries(client);
+      },
+    }),
     defaultOptions: {
       queries: {
         networkMode: 'always',
