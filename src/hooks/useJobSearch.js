@@ -6,10 +6,14 @@ import { usePagedRead, useRead } from './useRead';
 const SEARCHES = 'job-search';
 const SEARCHES_KEPT = 12;
 
+const findSearchesNewestFirst = (cache, filters) =>
+  cache
+    .findAll({ queryKey: [SEARCHES], ...filters })
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt);
+
 // Every pause in typing is a search, and too many would crowd other screens' reads off the device.
 function forgetOldSearches(cache) {
-  const searches = cache.findAll({ queryKey: [SEARCHES], type: 'inactive', fetchStatus: 'idle' });
-  searches.sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt);
+  const searches = findSearchesNewestFirst(cache, { type: 'inactive', fetchStatus: 'idle' });
   for (const search of searches.slice(SEARCHES_KEPT)) cache.remove(search);
 }
 
@@ -24,9 +28,11 @@ export const useJobSearch = (search) =>
     placeholderData: keepPreviousData,
   });
 
-function listedJob(client, jobId) {
-  const pages = client.getQueriesData({ queryKey: [SEARCHES] }).flatMap(([, data]) => data?.pages ?? []);
-  for (const { rows, ownSkills } of pages.reverse()) {
+function findListedJob(client, jobId) {
+  const pages = findSearchesNewestFirst(client.getQueryCache()).flatMap(
+    ({ state }) => state.data?.pages ?? [],
+  );
+  for (const { rows, ownSkills } of pages) {
     const job = rows.find(({ id }) => id === jobId);
     if (job) return { ...job, ownSkills };
   }
@@ -36,5 +42,5 @@ function listedJob(client, jobId) {
 export function useJobDetail(jobId) {
   const client = useQueryClient();
   const query = useRead({ queryKey: ['job-detail', jobId], queryFn: () => readJobDetail(jobId) });
-  return { query, job: query.data ?? listedJob(client, jobId) };
+  return { query, job: query.data ?? findListedJob(client, jobId) };
 }
