@@ -5,6 +5,9 @@ import { docxOf, resumeLines } from '../dev/testing/documents.js';
 import { recordTake } from './support/candidate.js';
 import { chooseFile } from './support/files.js';
 import { button, expect, field, shown, test } from './support/fixtures.js';
+import { untilSaved } from './support/savedReads.js';
+
+const PROFILE_REQUESTS = '**/candidate_profiles?*';
 
 const profileOf = async ({ id }) =>
   (await sql('select * from candidate_profiles where user_id = $1', [id]))[0];
@@ -69,6 +72,7 @@ test('an expired video link is renewed, and a denied camera is explained', async
   await page.context().grantPermissions(['camera', 'microphone']);
   await button(page, 'Try again').click();
   await recordTake(page);
+  await expect(button(page, 'Save')).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'Keep it').click();
   await button(page, 'Save').click();
@@ -78,4 +82,26 @@ test('an expired video link is renewed, and a denied camera is explained', async
     `${account.id}/%`,
   ]);
   expect(files).toEqual([{ name: (await profileOf(account)).intro_video_key }]);
+});
+
+test('saving a form that opened from the cache keeps a newer edit from another device', async ({
+  newPhone,
+}) => {
+  const account = await newApplicant({ video: false, resume: false, profile: { location: 'Lagos' } });
+  const page = await newPhone({ account });
+  await page.goto('/profile/edit');
+  await untilSaved(page, 'Lagos');
+  await sql("update candidate_profiles set location = 'Accra' where user_id = $1", [account.id]);
+  const pendingRoutes = [];
+  await page.route(PROFILE_REQUESTS, (route) => pendingRoutes.push(route));
+  await page.reload();
+  await expect(field(page, 'Location')).toHaveValue('Lagos');
+  await field(page, 'Headline').fill('Night nurse');
+
+  await page.route(PROFILE_REQUESTS, (route) => route.continue());
+  await Promise.all(pendingRoutes.map((route) => route.continue()));
+  await expect(field(page, 'Location')).toHaveValue('Accra');
+  await button(page, 'Save profile').click();
+
+  await expect.poll(() => profileOf(account)).toMatchObject({ headline: 'Night nurse', location: 'Accra' });
 });

@@ -1,21 +1,33 @@
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
-import { applyFormDraft, createFormDraft } from '../domain/formDraft';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { applyFormDraft, createFormDraft, isSame } from '../domain/formDraft';
 
 /**
  * A Formik form whose changes to `createBaseline()` are persisted in a useFormDraft that has been read.
- * `createDraft` and `applyDraft` convert between values and the stored draft; other options go to Formik.
+ * `createDraft` and `applyDraft` convert between values and the stored draft. When a refetch changes
+ * `cachedRecord`, the baseline's source, the unedited fields follow it. Other options go to Formik.
  */
 export function useKeptForm(
   { stored, keep, discard },
   createBaseline,
-  { createDraft = createFormDraft, applyDraft = applyFormDraft, ...formikOptions },
+  { createDraft = createFormDraft, applyDraft = applyFormDraft, cachedRecord, ...formikOptions },
 ) {
   const [baseline, setBaseline] = useState(createBaseline);
   const [initialValues] = useState(() => applyDraft(stored, baseline));
   const [isRestored, setRestored] = useState(Boolean(stored));
   const form = useFormik({ initialValues, ...formikOptions });
   const { values } = form;
+  const isSaveStarted = useRef(false);
+
+  const rebaseValues = useEffectEvent(() => {
+    const nextBaseline = createBaseline();
+    if (isSaveStarted.current || isSame(nextBaseline, baseline)) return;
+    form.setValues(applyDraft(createDraft(values, baseline), nextBaseline));
+    setBaseline(nextBaseline);
+  });
+  useEffect(() => {
+    if (cachedRecord) rebaseValues();
+  }, [cachedRecord]);
 
   useEffect(() => {
     const draft = createDraft(values, baseline);
@@ -36,8 +48,11 @@ export function useKeptForm(
 
   /** Discards the draft once `mutation` succeeds, even after unmounting. `onSuccess` runs only while mounted. */
   function saveAndDiscardDraft(mutation, variables, onSuccess) {
+    isSaveStarted.current = true;
     // The form renders `mutation.error`.
-    mutation.mutateAsync(variables, { onSuccess }).then(discard, () => {});
+    mutation.mutateAsync(variables, { onSuccess }).then(discard, () => {
+      isSaveStarted.current = false;
+    });
   }
 
   return { form, baseline, isRestored, resetValues, startOver, saveAndDiscardDraft };

@@ -39,7 +39,7 @@ export function MoveStageFlow({ applicant: latest, onClose }) {
   if (moving.data && hasNews(moving.data)) {
     return <ReadyMessage applicant={applicant} about={moving.data} onClose={onClose} />;
   }
-  if (step === 'Interviewing') {
+  if (step === 'Interviewing' && draft.stored !== undefined) {
     return (
       <InterviewRequestSheet
         {...sheet}

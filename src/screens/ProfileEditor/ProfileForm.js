@@ -21,6 +21,7 @@ export function ProfileForm({ header, profile, draft }) {
     draft,
     () => profileValues(profile),
     {
+      cachedRecord: profile,
       validationSchema: profileSchema,
       onSubmit: save,
     },

@@ -46,6 +46,7 @@ function LoadedForm({ draft, slot, applicant, when, onSaved, onBack }) {
       : { id: randomUUID(), ...blankSlot(when), ...applicant };
   const { form, isRestored, startOver, saveAndDiscardDraft } = useKeptForm(draft, makeValues, {
     createDraft: slot ? createFormDraft : createNewRecordDraft,
+    cachedRecord: slot,
     validationSchema: slotSchema,
     onSubmit: save,
   });
