@@ -1,4 +1,5 @@
 import { publicClient } from '../../dev/localSupabase.js';
+import { retryFor } from '../../dev/retryFor.js';
 import { newRecruiter } from '../../dev/testing/accounts.js';
 import { newAssessment } from '../../dev/testing/assessments.js';
 import { must } from '../../dev/testing/calls.js';
@@ -9,7 +10,7 @@ import {
   newApplication,
   requestInterview,
 } from '../../dev/testing/candidates.js';
-import { sql } from '../../dev/testing/database.js';
+import { pool, sql } from '../../dev/testing/database.js';
 import { startGuest } from '../../dev/testing/guests.js';
 import { newJob } from '../../dev/testing/jobs.js';
 import { advanceTo, sendAssessment } from '../../dev/testing/pipeline.js';
@@ -133,4 +134,33 @@ describe("a candidate's own view", () => {
       expect(await timelineOf(candidate, application)).toMatchObject({ ...jobless, invitations: [] });
     }
   });
+});
+
+test("a profile update does not deadlock with the deletion of the job's recruiter", async () => {
+  const { recruiter, candidate } = await newApplication();
+  const connection = await pool.connect();
+  const expectBlockedQuery = async () =>
+    expect(
+      await sql('select from pg_stat_activity where $1 = any (pg_blocking_pids(pid))', [
+        connection.processID,
+      ]),
+    ).not.toEqual([]);
+  let profileUpdate;
+
+  try {
+    await connection.query('begin');
+    // The cascade takes this lock before it updates the applications.
+    await connection.query('select from jobs where recruiter_id = $1 for update', [recruiter.id]);
+    profileUpdate = sql(
+      "update candidate_profiles set headline = 'Nurse' where user_id = $1 returning headline",
+      [candidate.id],
+    ).catch((error) => error);
+    await retryFor(20_000, expectBlockedQuery);
+    await connection.query('delete from auth.users where id = $1', [recruiter.id]);
+  } finally {
+    await connection.query('commit');
+    connection.release();
+  }
+
+  expect(await profileUpdate).toEqual([{ headline: 'Nurse' }]);
 });
