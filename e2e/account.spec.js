@@ -20,8 +20,8 @@ test('an invitation is shared as a link, and whoever follows it counts as joined
   await button(page, 'Refer & Earn').click();
   await field(page, 'Their e-mail').fill('Jonas@Example.com ');
   await button(page, 'Invite and share').click();
-  await expect(shown(page, 'jonas@example.com')).toBeVisible();
   await expect(shown(page, 'Copied')).toBeVisible();
+  await expect(shown(page, 'jonas@example.com')).toBeVisible();
 
   const [link] = (await page.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
   const { email } = await signUpThroughScreens(await newPhone(), { from: link });

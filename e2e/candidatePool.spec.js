@@ -99,9 +99,14 @@ test('scrolling the pool brings the next page', async ({ newPhone }) => {
   const page = await newPhone({ account: busy });
   await page.goto('/pool');
 
+  // The list unmounts rows that are far above the viewport.
+  const seenTexts = new Set();
   await expect(async () => {
+    for (const text of await applicantCards(page).allTextContents()) seenTexts.add(text);
     await applicantCards(page).last().scrollIntoViewIfNeeded();
-    expect(await applicantCards(page).count()).toBe(25);
+    expect(seenTexts.size).toBe(25);
   }).toPass();
+  const mountedTexts = await applicantCards(page).allTextContents();
+  expect(mountedTexts).toEqual([...new Set(mountedTexts)]);
   await expect(applicantCards(page).last()).toContainText('Zabrowski');
 });

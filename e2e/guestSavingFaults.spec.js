@@ -181,14 +181,21 @@ test('fault 7: a second tab does not send a Submit that the first has cancelled'
   await page.context().route(GUEST_CALLS, (route) => route.abort());
   await pressSubmit(page);
   const secondTab = await page.context().newPage();
+  const pendingRoutes = [];
+  const getActions = () => pendingRoutes.map((route) => route.request().postDataJSON().action);
+  await secondTab.route(GUEST_CALLS, (route) =>
+    route.request().postDataJSON().answers ? pendingRoutes.push(route) : route.abort(),
+  );
   await secondTab.goto(`/a/${assessment.token}`);
   await expect(shown(secondTab, 'Is this you again?')).toBeVisible();
+  await expect.poll(getActions).toEqual(['submit']);
 
   await button(page, 'Keep working instead').click();
   await expect(button(page, 'Submit answers')).toBeEnabled();
+  await secondTab.waitForFunction(() => !Object.keys(localStorage).some((key) => key.endsWith('/submit')));
+  await pendingRoutes[0].abort();
 
-  const request = await secondTab.waitForRequest((request) => request.postData()?.includes('"answers"'));
-  expect(request.postDataJSON().action).toBe('save');
+  await expect.poll(() => getActions()[1]).toBe('save');
 });
 
 test('fault 7: the tab that took over stays the writer after a reload', async ({ page }) => {

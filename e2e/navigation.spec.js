@@ -2,6 +2,7 @@ import { newCandidate } from '../dev/testing/accounts.js';
 import { sql } from '../dev/testing/database.js';
 import { button, expect, shown, tab, test } from './support/fixtures.js';
 import { anApplication, applicantCards } from './support/recruiter.js';
+import { untilSaved } from './support/savedReads.js';
 
 async function openPool(newPhone) {
   const { recruiter } = await anApplication();
@@ -71,7 +72,7 @@ test('a reload refetches a cached page, however recently it was cached', async (
   const page = await newPhone({ account });
   const loadTime = Date.now();
   await page.goto('/profile');
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('Cached headline'));
+  await untilSaved(page, 'Cached headline');
   await setHeadline('Current headline');
   await page.clock.setFixedTime(loadTime);
 

@@ -6,6 +6,7 @@ import { newJob } from '../dev/testing/jobs.js';
 import { MODEL_FAILURES, startModel } from '../dev/testing/modelEndpoint.js';
 import { advanceTo } from '../dev/testing/pipeline.js';
 import { SPOKEN_ANSWER, videoLasting, videoRow, withFailedVideo } from '../dev/testing/videos.js';
+import { workUntil } from '../dev/testing/worker.js';
 import { button, expect, test } from './support/fixtures.js';
 
 const QUESTION = 'Describe a time you disagreed with a design.';
@@ -41,6 +42,7 @@ test('check 8: a 60 s answer of 150 words with 3 "um"s shows 150 WPM and 3 fille
   // The phone's word for the length is wrong, so 150 can come only from the file.
   await answerInterview(candidate, interview.id, { bytes: await videoLasting(60), durationSec: 45 });
   const [answer] = await sql('select media_key from video_responses where request_id = $1', [interview.id]);
+  await workUntil(async () => (await videoRow(answer.media_key)).analysis_status === 'failed');
 
   const page = await newPhone({ account: recruiter });
   await page.goto(videosPath);

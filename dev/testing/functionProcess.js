@@ -6,10 +6,20 @@ import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { HOSTED_DENO } from '../hostedDeno.js';
 import { localSupabase, workerHeaders } from '../localSupabase.js';
+import { retryFor } from '../retryFor.js';
 import { invoke } from './calls.js';
 
 const DENO_FLAGS = ['--allow-all', '--quiet', '--no-config', '--no-lock', '--node-modules-dir=none'];
 const MS_PER_TICK = 10;
+const DOWNLOAD_TIMEOUT_MS = 240_000;
+const FUNCTIONS_STARTED_BY_TESTS = [
+  'analyse-video',
+  'documents',
+  'questions',
+  'ranking',
+  'run-code',
+  'score-answer',
+];
 
 function environment(secrets) {
   const { url, secretKey, workerSecret } = localSupabase();
@@ -75,4 +85,12 @@ export async function startFunction(name, secrets = {}) {
       await ended;
     },
   };
+}
+
+/** Fills Deno's package cache, so that no download counts against a test's timeout. */
+export async function cacheFunctionPackages() {
+  for (const name of FUNCTIONS_STARTED_BY_TESTS) {
+    const server = await retryFor(DOWNLOAD_TIMEOUT_MS, () => startFunction(name));
+    await server.stop();
+  }
 }

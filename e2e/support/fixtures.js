@@ -1,6 +1,7 @@
 import { test as base, chromium, expect } from '@playwright/test';
 import { getPermissionAwareLaunchOptions } from '../../dev/chromium.js';
 import { TEST_SENTRY_ORIGIN } from '../../dev/webBuild.js';
+import { addNetworkJitter } from './networkJitter.js';
 
 export { expect };
 
@@ -40,6 +41,7 @@ export const test = base.extend({
         if (entry.type() === 'error' && !FAILED_REQUEST.test(entry.text())) pageErrors.push(entry.text());
       });
       await context.route(`${TEST_SENTRY_ORIGIN}/**`, (route) => route.fulfill({ json: {} }));
+      await addNetworkJitter(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

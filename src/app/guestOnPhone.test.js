@@ -76,8 +76,8 @@ function launch(launchUrl, storage = {}) {
       library.act(async () => [...listeners].forEach(([name, listen]) => name === type && listen(event))),
     async kill() {
       const seats = await require('../services/seats').openSeats();
-      library.cleanup();
       seats.forEach(({ run }) => run.close());
+      await library.cleanupAsync();
       return Object.fromEntries(await disk.multiGet(await disk.getAllKeys()));
     },
   };
@@ -103,6 +103,7 @@ async function start() {
 
 // With an empty Jest cache, transforming the app takes longer than a test's timeout.
 beforeAll(() => {
+  require('@testing-library/react-native/pure');
   require('../../App');
 }, APP_TRANSFORM_TIMEOUT_MS);
 

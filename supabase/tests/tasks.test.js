@@ -15,8 +15,9 @@ test('the worker refuses a call without its secret', async () => {
 
 test('a task that succeeds leaves the queue', async () => {
   const input = { action: 'tick', mark: randomUUID() };
-  await sql(`select private.enqueue_task('worker', $1, null, null, now() + interval '1 second')`, [input]);
+  await sql(`select private.enqueue_task('worker', $1, null, null, now() + interval '1 hour')`, [input]);
   expect(await taskFor(input)).toMatchObject({ tries: 0 });
+  await sql('update private.tasks set run_after = now() where input = $1', [input]);
   await workUntil(async () => !(await taskFor(input)));
 });
 

@@ -6,6 +6,8 @@ import { useToast } from '../../context/ToastContext';
 import { Button } from '../Button';
 import { Sheet } from '.';
 
+jest.useFakeTimers();
+
 const NavigationWrapper = ({ children }) => (
   <ThemeWrapper>
     <NavigationContainer>{children}</NavigationContainer>
