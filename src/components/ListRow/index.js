@@ -12,7 +12,7 @@ const LONG_TITLE_LENGTH = 32;
 export function ListRow({ leading, title, subtitle, tone, trailing, action, onPress, label }) {
   const Frame = onPress ? Touch : View;
   return (
-    <View style={styles.wrapping}>
+    <View style={[styles.wrapping, styles.container]}>
       <Frame
         style={[styles.row, styles.main, onPress && styles.pressable]}
         {...(onPress && { onPress, label })}
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
+  container: { rowGap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   main: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140) },
   rest: { flex: 1 },
