@@ -1,12 +1,15 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../styles/theme';
 import { Announcement } from '../Announcement';
 import { Text } from '../Text';
+import { ScrollToError } from './ScrollToError';
 
 /** A control with its label above, and its error or hint below. */
 export function Labelled({ label, error, hint, grow, children }) {
+  const fieldRef = useRef(null);
   return (
-    <View style={[styles.group, grow && styles.grow]}>
+    <View ref={fieldRef} style={[styles.group, grow && styles.grow]}>
       {label ? (
         <Text variant="label" style={styles.inset}>
           {label}
@@ -24,6 +27,7 @@ export function Labelled({ label, error, hint, grow, children }) {
         </Text>
       ) : null}
       <Announcement message={error} />
+      {error ? <ScrollToError fieldRef={fieldRef} /> : null}
     </View>
   );
 }

@@ -1,10 +1,11 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../styles/theme';
 import { DeferredContent } from '../DeferredContent';
 import { KeyboardCollapsible } from '../KeyboardCollapsible';
 import { Rise } from '../Motion';
 import { PullToRefresh } from '../PullToRefresh';
+import { ScrollArea } from '../ScrollArea';
 
 /**
  * A fixed header and footer around scrollable content. `onRefresh` enables pull-to-refresh.
@@ -23,15 +24,13 @@ export function Screen({ header, footer, scroll = true, scrollRef, onRefresh, ch
       >
         {header ? <KeyboardCollapsible style={styles.column}>{header}</KeyboardCollapsible> : null}
         {scroll ? (
-          <ScrollView
+          <ScrollArea
             ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
             contentContainerStyle={screenContent}
           >
             {content}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={styles.fill}>{content}</View>
         )}

@@ -1,5 +1,5 @@
 import { mdiClose } from '@mdi/js';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../styles/theme';
 import { DeferredContent } from '../DeferredContent';
@@ -7,6 +7,7 @@ import { IconButton } from '../IconButton';
 import { KeyboardCollapsible } from '../KeyboardCollapsible';
 import { Rise } from '../Motion';
 import { PageStart } from '../PageStart';
+import { ScrollArea } from '../ScrollArea';
 import { Text } from '../Text';
 import { ToastLayer } from '../ToastLayer';
 import { useModalVisibility } from './useModalVisibility';
@@ -41,13 +42,7 @@ export function Sheet({ title, busy, onClose, footer, children }) {
               </PageStart>
               <IconButton icon={mdiClose} label="Close" disabled={busy} onPress={onClose} />
             </KeyboardCollapsible>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
             {footer ? <KeyboardCollapsible style={styles.footer}>{footer}</KeyboardCollapsible> : null}
           </Rise>
         </KeyboardAvoidingView>

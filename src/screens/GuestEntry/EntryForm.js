@@ -1,6 +1,6 @@
 import { mdiMicrophoneOff } from '@mdi/js';
 import { FormikProvider, useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormField } from '../../components/FormField';
@@ -42,12 +42,6 @@ export function EntryForm({ link, onBack, onStart }) {
     validationSchema: schema,
     onSubmit: goOn,
   });
-
-  // On a small phone the fields lie below the fold, where their errors would go unseen.
-  const refusedTries = form.isValid ? 0 : form.submitCount;
-  useEffect(() => {
-    if (refusedTries) scrollRef.current.scrollToEnd();
-  }, [refusedTries]);
 
   const close = () => open(null);
 
