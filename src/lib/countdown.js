@@ -41,12 +41,13 @@ export function createCountdown(timers, onChange) {
 
     /** The server read its clock between `sentAt` and now, so a slow reply cannot spoil a good offset. */
     correct({ serverTime, deadline }, sentAt) {
+      // A reply that may predate a suspension must neither replace a guess nor move the baseline.
+      const spansSuspension = getDriftMs() - sentAt.driftMs > DRIFT_TOLERANCE_MS;
+      if (spansSuspension && isGuess && deadlineMs < Infinity) return;
       const minOffsetMs = Date.parse(serverTime) - timers.steadyNow();
       const maxOffsetMs = Date.parse(serverTime) - sentAt.steadyMs;
       offsetMs = isGuess || offsetMs > maxOffsetMs ? minOffsetMs : Math.max(offsetMs, minOffsetMs);
       [deadlineMs, isGuess] = [Date.parse(deadline), false];
-      // `serverTime` may predate a suspension during the request, which is then still to be counted.
-      const spansSuspension = getDriftMs() - sentAt.driftMs > DRIFT_TOLERANCE_MS;
       if (baselineWallOffsetMs !== null && !spansSuspension) baselineWallOffsetMs = getWallOffsetMs();
       report();
     },

@@ -71,6 +71,18 @@ test.each([
   expect(getMinutesLeft()).toBe(28);
 });
 
+test('a reply from before a suspension does not undo its count', async () => {
+  const { countdown, advanceWallClock, getMinutesLeft } = startCountdown();
+  countdown.sleep();
+  const sentAt = countdown.readClocks();
+  advanceWallClock(2);
+  await countdown.wake(Promise.resolve());
+
+  countdown.correct(createReply(0), sentAt);
+
+  expect(getMinutesLeft()).toBe(28);
+});
+
 test('the wall clock alone never ends the time', async () => {
   const { countdown, advanceWallClock, getMinutesLeft } = startCountdown();
   countdown.sleep();
