@@ -8,6 +8,7 @@ import { RestoredNotice } from '../../components/RestoredNotice';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../context/ToastContext';
 import { EDUCATION_OPTIONS } from '../../data/education';
+import { createFormDraft } from '../../domain/formDraft';
 import { MAX_PROFILE_SKILLS, profileSchema, profileValues } from '../../domain/profileForm';
 import { useGo } from '../../hooks/useGo';
 import { useKeptForm } from '../../hooks/useKeptForm';
@@ -17,21 +18,27 @@ export function ProfileForm({ header, profile, draft }) {
   const go = useGo();
   const toast = useToast();
   const saving = useSaveProfile();
-  const { form, isRestored, startOver, saveAndDiscardDraft } = useKeptForm(
+  const { form, baseline, isRestored, startOver, saveAndDiscardDraft } = useKeptForm(
     draft,
     () => profileValues(profile),
     {
       cachedRecord: profile,
       validationSchema: profileSchema,
-      onSubmit: save,
+      onSubmit: saveEditedColumns,
     },
   );
 
-  function save(typed) {
-    saveAndDiscardDraft(saving, profileSchema.cast(typed), () => {
-      toast('Profile saved');
-      go.to('ProfileResume');
-    });
+  function leaveAfterSave() {
+    toast('Profile saved');
+    go.to('ProfileResume');
+  }
+
+  // `profile` may come from the cache, so sending an unedited column could revert a newer value.
+  function saveEditedColumns(values) {
+    const edits = createFormDraft(values, baseline);
+    if (!edits) return leaveAfterSave();
+    const columns = Object.entries(profileSchema.cast(values)).filter(([name]) => name in edits);
+    return saveAndDiscardDraft(saving, Object.fromEntries(columns), leaveAfterSave);
   }
 
   const footer = (
