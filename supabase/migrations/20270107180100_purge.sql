@@ -52,6 +52,8 @@ begin
   delete from public.referrals where referred_email = address;
   delete from auth.flow_state where user_id = p_id;
   delete from auth.audit_log_entries where p_id::text in (payload ->> 'actor_id', payload #>> '{traits,user_id}');
+  -- The cascade would lock these in scan order, and refresh_pool_entries locks them by id.
+  perform from public.jobs where recruiter_id = p_id order by id for update;
   delete from auth.users where id = p_id;
 end $$;
 
