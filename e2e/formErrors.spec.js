@@ -1,4 +1,4 @@
-import { newCandidate, newLogin } from '../dev/testing/accounts.js';
+import { newCandidate, newLogin, newRecruiter } from '../dev/testing/accounts.js';
 import { button, expect, field, shown, test } from './support/fixtures.js';
 import { anAssessment, startButton } from './support/guest.js';
 import { enterLogin } from './support/signIn.js';
@@ -41,4 +41,16 @@ test('submitting again scrolls to an error that is already shown', async ({ page
   await startButton(page).click();
 
   await expect(page.getByRole('alert')).toBeInViewport(FULLY_VISIBLE);
+});
+
+test('of several invalid fields, the first is scrolled into view', async ({ newPhone }) => {
+  const page = await newPhone({ account: await newRecruiter() });
+  await page.goto('/dashboard');
+  await button(page, 'Post a job').click();
+  await field(page, 'Description').scrollIntoViewIfNeeded();
+  await page.getByPlaceholder('Minimum').fill('plenty');
+
+  await button(page, 'Publish').click();
+
+  await expect(field(page, 'Title')).toBeInViewport(FULLY_VISIBLE);
 });

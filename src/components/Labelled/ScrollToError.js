@@ -1,13 +1,16 @@
 import { FormikContext } from 'formik';
-import { use, useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { ScrollIntoViewContext } from '../ScrollArea';
 
-/** Scrolls an invalid field into view when its error appears, and after each further submit. */
-export function ScrollToError({ fieldRef }) {
+/** Scrolls a field into view if it has an `error` when a submit ends. Errors raised by typing do not scroll. */
+export function ScrollToError({ fieldRef, error }) {
   const scrollIntoView = use(ScrollIntoViewContext);
-  const submitCount = use(FormikContext)?.submitCount;
+  const { submitCount, isSubmitting } = use(FormikContext) ?? {};
+  const scrollIfInvalid = useEffectEvent(() => {
+    if (error) scrollIntoView?.(fieldRef.current);
+  });
   useEffect(() => {
-    scrollIntoView?.(fieldRef.current);
-  }, [scrollIntoView, fieldRef, submitCount]);
+    if (submitCount && !isSubmitting) scrollIfInvalid();
+  }, [submitCount, isSubmitting]);
   return null;
 }

@@ -27,7 +27,7 @@ export function Labelled({ label, error, hint, grow, children }) {
         </Text>
       ) : null}
       <Announcement message={error} />
-      {error ? <ScrollToError fieldRef={fieldRef} /> : null}
+      <ScrollToError fieldRef={fieldRef} error={error} />
     </View>
   );
 }

@@ -20,10 +20,15 @@ function getScrollDistance(target, viewport) {
 /** The vertical ScrollView of a screen or a sheet. */
 export function ScrollArea({ ref, ...props }) {
   const scrollViewRef = useRef(null);
+  const isMeasuring = useRef(false);
   useImperativeHandle(ref, () => scrollViewRef.current);
 
   const scrollIntoView = useCallback(async (view) => {
+    // Of several calls in one render, the first wins.
+    if (isMeasuring.current) return;
+    isMeasuring.current = true;
     const viewEdges = await measureEdges(view);
+    isMeasuring.current = false;
     const viewport = scrollViewRef.current?.getNativeScrollRef();
     if (!viewport) return;
     const distance = getScrollDistance(viewEdges, await measureEdges(viewport));

@@ -6,7 +6,7 @@ import { wrongParts } from '../../domain/jobForm';
 import { nameParts } from './partNames';
 
 export function SaveButtons({ isPublished, saving, onSave }) {
-  const { values, errors, touched, setValues, setTouched } = useFormikContext();
+  const { values, errors, touched, setValues, setFormikState } = useFormikContext();
   const isPublishing = Boolean(saving.variables?.status);
   // The field at fault may be scrolled out of sight.
   const wrong = touched.status ? wrongParts(errors) : [];
@@ -15,7 +15,11 @@ export function SaveButtons({ isPublished, saving, onSave }) {
   async function saveAs(status) {
     const wanted = { ...values, status };
     const problems = await setValues(wanted, true);
-    setTouched({ ...setNestedObjectValues(values, true), skills: true }, false);
+    setFormikState((state) => ({
+      ...state,
+      touched: { ...setNestedObjectValues(values, true), skills: true },
+      submitCount: state.submitCount + 1,
+    }));
     if (!wrongParts(problems).length) onSave(wanted, status === 'open' && !isPublished);
   }
 
