@@ -4,7 +4,6 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormField } from '../../components/FormField';
-import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -16,7 +15,7 @@ import { useMicrophoneCheck } from '../../hooks/useMicrophoneCheck';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { space } from '../../styles/theme';
 import { Briefing } from './Briefing';
-import { DataUseSheet } from './DataUseSheet';
+import { DataUseLink } from './DataUseLink';
 import { IdentityStep } from './IdentityStep';
 import { MicrophoneTest } from './MicrophoneTest';
 
@@ -65,7 +64,7 @@ export function EntryForm({ link, onBack, onStart }) {
       <SubmitButton label={needsIdentity ? 'Next: face check' : `Start · ${link.timeLimitMin} min`} />
       <Row wrap center style={styles.smallPrint}>
         <Text variant="caption">No account needed.</Text>
-        <LinkButton label="How your data is used" onPress={() => open('dataUse')} />
+        <DataUseLink link={link} />
       </Row>
     </>
   );
@@ -86,7 +85,6 @@ export function EntryForm({ link, onBack, onStart }) {
           <FormField ref={emailRef} name="email" label="E-mail" kind="email" enterKeyHint="done" />
         )}
       </Screen>
-      {opened === 'dataUse' && <DataUseSheet link={link} onClose={close} />}
       {opened === 'microphone' && <MicrophoneTest onClose={endMicrophoneTest} />}
     </FormikProvider>
   );
