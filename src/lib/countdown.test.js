@@ -21,14 +21,17 @@ function startCountdown() {
   };
 }
 
-test('a suspension is counted from the wall clock when the sync fails', async () => {
+test.each([
+  { behavior: 'counts a suspension', wallMinutes: 2, expectedMinutes: 28 },
+  { behavior: 'never ends the time', wallMinutes: 60, expectedMinutes: 30 },
+])('when the sync fails, the wall clock $behavior', async ({ wallMinutes, expectedMinutes }) => {
   const { countdown, advanceWallClock, getMinutesLeft } = startCountdown();
   countdown.sleep();
-  advanceWallClock(2);
+  advanceWallClock(wallMinutes);
 
   await countdown.wake(Promise.resolve());
 
-  expect(getMinutesLeft()).toBe(28);
+  expect(getMinutesLeft()).toBe(expectedMinutes);
 });
 
 test('a reply to the sync overrides the wall clock', async () => {
@@ -81,14 +84,4 @@ test('a reply from before a suspension does not undo its count', async () => {
   countdown.correct(createReply(0), sentAt);
 
   expect(getMinutesLeft()).toBe(28);
-});
-
-test('the wall clock alone never ends the time', async () => {
-  const { countdown, advanceWallClock, getMinutesLeft } = startCountdown();
-  countdown.sleep();
-  advanceWallClock(60);
-
-  await countdown.wake(Promise.resolve());
-
-  expect(getMinutesLeft()).toBe(30);
 });
